@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+import type { CameraService } from './camera';
+import type { Device } from './device';
+import type { FileStore } from './files';
+import type { MediaEngine } from './media-engine';
+import type { Network } from './network';
+import type { AudioPlayerProps, VideoPlayerProps } from './players';
+import type { Gallery, ShareSheet } from './sharing';
+import type { KeyValueStorage, SecureStorage } from './storage';
+
+/** Everything that the app needs from its platform. The entry point supplies it. */
+export interface Services {
+  AudioPlayer: ComponentType<AudioPlayerProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  camera: CameraService;
+  device: Device;
+  files: FileStore;
+  gallery: Gallery;
+  mediaEngine: MediaEngine;
+  network: Network;
+  secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
+  storage: KeyValueStorage;
+}

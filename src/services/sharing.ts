@@ -1,0 +1,8 @@
+export interface Gallery {
+  saveVideo(path: string): Promise<'saved' | 'permission_denied'>;
+}
+
+export interface ShareSheet {
+  /** `fileName` is what the receiving app sees; it has no path separator. */
+  shareVideo(path: string, fileName: string): Promise<'shared' | 'cancelled'>;
+}
