@@ -1,0 +1,29 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export function createLogger(
+  level: string,
+  destination?: DestinationStream,
+): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}
+
+/**
+ * Keeps users' text out of the log: Drizzle's messages list the query's
+ * parameters, and PostgreSQL's quote the offending value.
+ */
+function serializeError(error: unknown): object {
+  if (error instanceof DrizzleQueryError) {
+    return { query: error.query, ...serializeError(error.cause) };
+  }
+  if (error instanceof pg.DatabaseError) {
+    const { code, table, column, constraint } = error;
+    return { type: 'DatabaseError', code, table, column, constraint };
+  }
+  if (error instanceof Error) {
+    const { name, message, code, stack } = error as NodeJS.ErrnoException;
+    return { type: name, message, code, stack };
+  }
+  return { type: typeof error };
+}
