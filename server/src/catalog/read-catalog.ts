@@ -23,8 +23,11 @@ export interface Catalog {
   schedule: DailyFeature[];
 }
 
-const checkedRenderedSoundSchema =
-  renderedSoundSchema.superRefine(checkTranscript);
+const MAX_DURATION_MS = 10 * 60 * 1000;
+
+const checkedRenderedSoundSchema = renderedSoundSchema
+  .extend({ durationMs: z.int().positive().max(MAX_DURATION_MS) })
+  .superRefine(checkTranscript);
 
 /** Reads and validates a catalog. Throws an OperatorError that lists every invalid sound. */
 export async function readCatalog(catalogDirectory: string): Promise<Catalog> {

@@ -1,8 +1,11 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+/**
+ * SQLSTATE classes: connection exception (08), insufficient resources (53),
+ * object not in prerequisite state (55), operator intervention (57).
+ */
+const UNAVAILABLE_SQLSTATE = /^(08|53|55|57)/;
 const NETWORK_ERROR_CODE =
   /^(ECONNREFUSED|ECONNRESET|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|EPIPE|ETIMEDOUT)$/;
 /** node-postgres gives these failures no code. */

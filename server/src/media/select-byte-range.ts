@@ -1,5 +1,4 @@
 import type { HonoRequest } from 'hono';
-import parseRange from 'range-parser';
 
 export interface ByteRange {
   start: number;
@@ -7,7 +6,7 @@ export interface ByteRange {
   end: number;
 }
 
-const UNSATISFIABLE = -1;
+const SINGLE_RANGE = /^bytes=(?:(?<first>\d+)-(?<last>\d+)?|-(?<suffix>\d+))$/;
 
 /**
  * Returns the requested range, or 'all' where RFC 9110 lets a server ignore the
@@ -17,15 +16,14 @@ export function selectByteRange(
   request: HonoRequest,
   file: { byteCount: number; etag: string },
 ): ByteRange | 'all' | 'unsatisfiable' {
-  const header = request.header('Range');
+  const groups = request.header('Range')?.match(SINGLE_RANGE)?.groups;
   const ifRange = request.header('If-Range') ?? file.etag;
-  if (!header?.startsWith('bytes=') || ifRange !== file.etag) {
+  if (!groups || ifRange !== file.etag) {
     return 'all';
   }
-  const ranges = parseRange(file.byteCount, header, { combine: true });
-  if (ranges === UNSATISFIABLE) {
-    return 'unsatisfiable';
-  }
-  const [range, ...otherRanges] = typeof ranges === 'number' ? [] : ranges;
-  return range && otherRanges.length === 0 ? range : 'all';
+  const start = groups.suffix
+    ? Math.max(0, file.byteCount - Number(groups.suffix))
+    : Number(groups.first);
+  const end = Math.min(Number(groups.last ?? Infinity), file.byteCount - 1);
+  return start <= end ? { start, end } : 'unsatisfiable';
 }

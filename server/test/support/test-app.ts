@@ -1,0 +1,73 @@
+import { onTestFinished } from 'vitest';
+import { createApp, type AppDependencies } from '../../src/app.js';
+import { publishCatalog } from '../../src/catalog/publish-catalog.js';
+import { readCatalog } from '../../src/catalog/read-catalog.js';
+import type { Manifest } from '../../src/catalog/sound-schema.js';
+import { closeDatabase, createDatabase } from '../../src/database/database.js';
+import { migrateDatabase } from '../../src/database/migrate-database.js';
+import { createLogger } from '../../src/logger.js';
+import { writeCatalog } from './catalog-fixture.js';
+import { createTemporaryDatabase } from './temporary-database.js';
+
+export const HOUR_MS = 60 * 60 * 1000;
+
+/** Creates a database that is dropped after the test. */
+export async function createTestDatabase() {
+  const testDatabase = await createTemporaryDatabase();
+  onTestFinished(testDatabase.drop);
+  return testDatabase;
+}
+
+/** Creates the app on its own migrated database, with a clock at 2027-01-15T12:00Z. */
+export async function createTestApp(overrides: Partial<AppDependencies> = {}) {
+  const { url, startOutage, endOutage } = await createTestDatabase();
+  await migrateDatabase(url);
+
+  const logLines: string[] = [];
+  const logger = createLogger('info', { write: line => logLines.push(line) });
+  const database = createDatabase(url, logger);
+  onTestFinished(() => closeDatabase(database));
+
+  let timeMs = Date.parse('2027-01-15T12:00:00Z');
+  const app = createApp({
+    database,
+    logger,
+    mediaSigningSecret: 'test-secret',
+    getTime: () => timeMs,
+    ...overrides,
+  });
+
+  function advanceTime(durationMs: number) {
+    timeMs += durationMs;
+  }
+
+  /** Publishes a catalog, and lets the manifest's one-second revalidation interval pass. */
+  async function publish(...fixture: Parameters<typeof writeCatalog>) {
+    await publishCatalog(
+      database,
+      await readCatalog(await writeCatalog(...fixture)),
+    );
+    advanceTime(1000);
+  }
+
+  async function getManifest() {
+    return (await (await app.request('/manifest')).json()) as Manifest;
+  }
+
+  async function getFirstSound() {
+    return (await getManifest()).sounds[0]!;
+  }
+
+  return {
+    app,
+    database,
+    databaseUrl: url,
+    logLines,
+    advanceTime,
+    publish,
+    getManifest,
+    getFirstSound,
+    startOutage,
+    endOutage,
+  };
+}
