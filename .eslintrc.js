@@ -80,6 +80,9 @@ module.exports = {
       rules: restrictImports(UNSHIPPED_IMPORTS, UPWARD_IMPORTS),
     },
     { files: ['test/**'], env: { jest: true } },
-    { files: ['*.mjs'], parserOptions: { sourceType: 'module' } },
+    {
+      files: ['*.mjs'],
+      parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
+    },
   ],
 };

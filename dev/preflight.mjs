@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
 import pg from 'pg';
@@ -6,7 +7,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const EXAMPLE_DATABASE_URL = 'postgres://user:password@127.0.0.1:5432/lipcue';
 
 export function checkServerPackages() {
-  if (!existsSync(new URL('../server/node_modules/hono', import.meta.url))) {
+  if (!existsSync('server/node_modules/hono')) {
     throw new Error(
       "The server's packages are missing. Run: npm ci --prefix server",
     );
@@ -38,20 +39,11 @@ export async function checkDatabase(connectionString) {
   }
 }
 
-/** Binds `port` and releases it; resolves with the bound port, which the system picks for 0. */
-export function probePort(port) {
-  return new Promise((resolve, reject) => {
-    const server = createServer().once('error', reject);
-    server.listen(port, () => {
-      const boundPort = server.address().port;
-      server.close(() => resolve(boundPort));
-    });
-  });
-}
-
 export async function checkPort(variableName, port) {
   try {
-    await probePort(port);
+    const server = createServer().listen(port);
+    await once(server, 'listening');
+    await once(server.close(), 'close');
   } catch (error) {
     throw new Error(
       error.code === 'EADDRINUSE'

@@ -69,6 +69,12 @@ export type SwitchValue<Name extends SwitchName> =
   (typeof SWITCHES)[Name]['values'][number];
 export type SwitchValues = { [Name in SwitchName]?: SwitchValue<Name> };
 
+declare global {
+  interface Window {
+    setSwitch: typeof setSwitch;
+  }
+}
+
 // The top window's URL holds the values, so the frame and the app share them.
 
 export function getSwitch<Name extends SwitchName>(

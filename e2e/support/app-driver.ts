@@ -1,0 +1,56 @@
+import type { Locator, Page } from '@playwright/test';
+import type { SwitchName, SwitchValue, SwitchValues } from '../../dev/switches';
+
+/** The steps that tests, screenshot scenarios and benchmarks share. */
+export class AppDriver {
+  constructor(
+    private readonly page: Page,
+    private readonly defaultSwitches: SwitchValues = {},
+  ) {}
+
+  async launch(switches: SwitchValues = {}): Promise<void> {
+    const query = new URLSearchParams({
+      camera: 'performer',
+      ...this.defaultSwitches,
+      ...switches,
+    });
+    await this.page.goto(`/?${query}`);
+  }
+
+  /** Launches the app for the first time and completes Onboarding. */
+  async launchToHome(switches: SwitchValues = {}): Promise<void> {
+    await this.launch(switches);
+    await this.pressButton('Get started');
+  }
+
+  async launchToCamera(switches: SwitchValues = {}): Promise<void> {
+    await this.launchToHome(switches);
+    await this.pressButton('Dub it');
+  }
+
+  /** Changes a switch while the app runs. */
+  async setSwitch<Name extends SwitchName>(
+    name: Name,
+    value: SwitchValue<Name>,
+  ): Promise<void> {
+    await this.page.evaluate(
+      ([switchName, switchValue]) => window.setSwitch(switchName, switchValue),
+      [name, value] as const,
+    );
+  }
+
+  getButton(name: string): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  async pressButton(name: string): Promise<void> {
+    await this.getButton(name).click();
+  }
+
+  /** Presses "Save to gallery" and returns the path of the downloaded file. */
+  async saveToGallery(): Promise<string> {
+    const download = this.page.waitForEvent('download');
+    await this.pressButton('Save to gallery');
+    return (await download).path();
+  }
+}

@@ -1,0 +1,53 @@
+import { test as base, expect } from '@playwright/test';
+import type { SwitchValues } from '../../dev/switches';
+import { AppDriver } from './app-driver';
+
+export interface TestOptions {
+  /** The preview switches that `app.launch` starts from. */
+  defaultSwitches: SwitchValues;
+  /** Appended to each screenshot's file name. */
+  screenshotSuffix: string;
+}
+
+interface Fixtures {
+  app: AppDriver;
+  /** Writes the viewport to out/screenshots/<name>.png. */
+  saveScreenshot(name: string): Promise<void>;
+  checkConsole: void;
+}
+
+export const test = base.extend<TestOptions & Fixtures>({
+  defaultSwitches: [{}, { option: true }],
+  screenshotSuffix: ['', { option: true }],
+
+  app: ({ page, defaultSwitches }, use) =>
+    use(new AppDriver(page, defaultSwitches)),
+
+  saveScreenshot: ({ page, screenshotSuffix }, use) =>
+    use(async name => {
+      await page.evaluate(() => document.fonts.ready);
+      await page.screenshot({
+        path: `out/screenshots/${name}${screenshotSuffix}.png`,
+        animations: 'disabled',
+      });
+    }),
+
+  checkConsole: [
+    async ({ page }, use) => {
+      const problems: string[] = [];
+      page.on('pageerror', error =>
+        problems.push(error.stack ?? error.message),
+      );
+      page.on('console', message => {
+        if (['error', 'warning'].includes(message.type())) {
+          problems.push(`${message.text()} (${message.location().url})`);
+        }
+      });
+      await use();
+      expect(problems, 'console errors and warnings').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
