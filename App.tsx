@@ -1,0 +1,38 @@
+import './global.css';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import React from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './src/components/ToastHost';
+import { i18n } from './src/i18n/i18n';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Services } from './src/services/services';
+import { ServicesContext } from './src/services/services-context';
+import { StoreProvider } from './src/store/StoreProvider';
+import { SystemThemeProvider } from './src/theme/SystemThemeProvider';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps): React.JSX.Element {
+  return (
+    <ServicesContext.Provider value={services}>
+      <StoreProvider>
+        <I18nextProvider i18n={i18n}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <SystemThemeProvider>
+                <BottomSheetModalProvider>
+                  <RootNavigator />
+                </BottomSheetModalProvider>
+                <ToastHost />
+              </SystemThemeProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </I18nextProvider>
+      </StoreProvider>
+    </ServicesContext.Provider>
+  );
+}

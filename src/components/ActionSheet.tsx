@@ -1,0 +1,45 @@
+import React from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface ActionSheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  title: string;
+  message?: string;
+  /** Each action closes the sheet, and then runs its `onPress`. */
+  actions: ButtonProps[];
+}
+
+/** A question or a menu: a title, an optional message and one button per action. */
+export function ActionSheet({
+  isOpen,
+  onClose,
+  title,
+  message,
+  actions,
+}: ActionSheetProps): React.JSX.Element {
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+      {message !== undefined && (
+        <Text color="muted" className="mb-3">
+          {message}
+        </Text>
+      )}
+      <View className="mt-2 gap-2">
+        {actions.map(action => (
+          <Button
+            key={action.label}
+            {...action}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

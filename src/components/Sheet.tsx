@@ -1,0 +1,118 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import React, { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../services/services-context';
+import { usePalette, useThemeScheme } from '../theme/theme';
+import { ThemeProvider } from '../theme/ThemeProvider';
+import { Text } from './Text';
+
+const CORNER_RADIUS = 28;
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** The user dismissed the sheet: by a swipe, the backdrop or Android's Back. */
+  onClose(): void;
+  title: string;
+  headerAction?: React.ReactNode;
+  isBackdropDimmed?: boolean;
+  /** Rendered in a portal, outside the screen's navigation context. */
+  children: React.ReactNode;
+}
+
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  headerAction,
+  isBackdropDimmed = true,
+  children,
+}: SheetProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const scheme = useThemeScheme();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen) {
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  useEffect(
+    () => (isOpen ? device.subscribeToBackPress(onClose) : undefined),
+    [device, isOpen, onClose],
+  );
+
+  function handleDismiss(): void {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={isBackdropDimmed ? 0.6 : 0}
+        accessibilityLabel={t('common.dismiss')}
+        accessibilityHint=""
+      />
+    ),
+    [isBackdropDimmed, t],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={insets.top}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      onDismiss={handleDismiss}
+      backdropComponent={renderBackdrop}
+      backgroundStyle={{
+        backgroundColor: palette.card,
+        borderRadius: CORNER_RADIUS,
+      }}
+      handleIndicatorStyle={{ backgroundColor: palette.muted }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <ThemeProvider scheme={scheme} className="grow">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            className="px-5"
+            style={{ paddingBottom: insets.bottom + 16 }}
+          >
+            <View className="mb-2 min-h-11 flex-row items-center justify-between gap-3">
+              <Text role="heading" variant="heading" className="shrink">
+                {title}
+              </Text>
+              {headerAction}
+            </View>
+            {children}
+          </View>
+        </ThemeProvider>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,15 @@
+import { common } from './common';
+import { crash } from './crash';
+import { home } from './home';
+import { onboarding } from './onboarding';
+import { sound } from './sound';
+import { tabs } from './tabs';
+
+export const en = {
+  common,
+  crash,
+  home,
+  onboarding,
+  sound,
+  tabs,
+};

@@ -1,0 +1,13 @@
+export const sound = {
+  freeToday: 'Free today',
+  connectToDownload: 'Connect to download this sound',
+  downloadFailed: 'This sound couldn’t be downloaded',
+  moods: {
+    dramatic: 'Dramatic',
+    funny: 'Funny',
+    hype: 'Hype',
+    sassy: 'Sassy',
+    chill: 'Chill',
+    sweet: 'Sweet',
+  },
+} as const;

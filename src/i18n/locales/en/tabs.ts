@@ -1,0 +1,4 @@
+export const tabs = {
+  home: 'Home',
+  myDubs: 'My Dubs',
+} as const;

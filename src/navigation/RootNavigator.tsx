@@ -1,0 +1,47 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import React, { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  relaunchRequested,
+  selectLaunchStatus,
+} from '../lifecycle/lifecycle-slice';
+import { CrashScreen } from '../screens/crash/CrashScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { selectHasFinishedOnboarding } from '../settings/settings-slice';
+import { usePalette } from '../theme/theme';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function RootNavigator(): React.JSX.Element | null {
+  const dispatch = useDispatch();
+  const launchStatus = useSelector(selectLaunchStatus);
+  const hasFinishedOnboarding = useSelector(selectHasFinishedOnboarding);
+  const { background } = usePalette();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  if (launchStatus === 'loading') {
+    return null;
+  }
+  if (launchStatus === 'failed') {
+    return <CrashScreen onRestart={() => dispatch(relaunchRequested())} />;
+  }
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasFinishedOnboarding ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

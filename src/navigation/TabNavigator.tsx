@@ -1,0 +1,25 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import React from 'react';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): React.JSX.Element {
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SoundRef } from '../sounds/dubbable-sound';
+
+export type TabParamList = {
+  Home: undefined;
+  MyDubs: undefined;
+};
+
+export type StackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** `replacedDubId` marks a retake of that unconfirmed dub. */
+  Camera: { soundRef: SoundRef; replacedDubId?: string };
+  Result: { dubId: string };
+  DubPlayer: { dubId: string };
+};
+
+export type StackScreenProps<RouteName extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,52 @@
+import {
+  all,
+  call,
+  put,
+  setContext,
+  take,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import { createApiClient } from '../api/api-client';
+import { loadInstallId } from '../api/install-id';
+import { loadCatalog, watchCatalog } from '../catalog/catalog-saga';
+import { watchLifecycle } from '../lifecycle/lifecycle-saga';
+import {
+  launchStatusChanged,
+  relaunchRequested,
+} from '../lifecycle/lifecycle-slice';
+import { getServices } from '../services/saga-effects';
+import { loadSettings, watchSettings } from '../settings/settings-saga';
+import { resetTemporaryDirectory } from '../storage/temporary-files';
+
+type Saga = () => SagaGenerator<unknown>;
+
+/** These read the device only, and finish before the first screen shows. */
+const LOADERS: Saga[] = [loadCatalog, loadSettings];
+
+const WATCHERS: Saga[] = [watchCatalog, watchLifecycle, watchSettings];
+
+function* runApp(): SagaGenerator<void> {
+  const { files, network, secureStorage } = yield* getServices();
+  const installId = yield* call(loadInstallId, secureStorage);
+  yield* setContext({ apiClient: createApiClient(network, installId) });
+  yield* call(resetTemporaryDirectory, files);
+  yield* all(LOADERS.map(loader => call(loader)));
+  yield* all([
+    ...WATCHERS.map(watcher => call(watcher)),
+    put(launchStatusChanged('ready')),
+  ]);
+}
+
+/** An unhandled error stops every saga, so the app offers a relaunch instead of a dead screen. */
+export function* runRootSaga(): SagaGenerator<never> {
+  while (true) {
+    try {
+      yield* call(runApp);
+    } catch (error) {
+      console.error(error);
+      yield* put(launchStatusChanged('failed'));
+    }
+    yield* take(relaunchRequested);
+    yield* put(launchStatusChanged('loading'));
+  }
+}

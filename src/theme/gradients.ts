@@ -1,0 +1,25 @@
+export type GradientColors = readonly [start: string, end: string];
+
+/** One gradient per sound mood; other tiles reuse them. */
+export const GRADIENTS = {
+  dramatic: ['#7A3CFF', '#FF3D71'],
+  funny: ['#FF8A00', '#FF3D71'],
+  hype: ['#FF2E93', '#7A3CFF'],
+  sassy: ['#E5309F', '#FF7A59'],
+  chill: ['#0FA3B1', '#3D5AFE'],
+  sweet: ['#12A374', '#0F8BB1'],
+  brand: ['#FF3D71', '#7A3CFF'],
+} as const satisfies Record<string, GradientColors>;
+
+export type GradientName = keyof typeof GRADIENTS;
+
+/** The same hues, darkened until white text on either end has a contrast of 4.5. */
+export const TEXT_SAFE_GRADIENTS: Record<GradientName, GradientColors> = {
+  dramatic: ['#7032F5', '#DB1F58'],
+  funny: ['#C24E00', '#DB1F58'],
+  hype: ['#D91575', '#7032F5'],
+  sassy: ['#C91F88', '#CC4020'],
+  chill: ['#087C88', '#3550F0'],
+  sweet: ['#09805A', '#0A7596'],
+  brand: ['#DB1F58', '#7032F5'],
+};

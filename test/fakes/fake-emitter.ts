@@ -1,0 +1,15 @@
+export function createFakeEmitter<Event>() {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    listeners,
+    subscribe(listener: (event: Event) => void) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(event: Event) {
+      [...listeners].forEach(listener => listener(event));
+    },
+  };
+}
