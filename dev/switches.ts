@@ -53,7 +53,7 @@ export const SWITCHES = {
   locale: {
     group: 'Device',
     label: 'Locale',
-    values: ['browser', 'en', 'ar', 'de', 'es', 'fr', 'hi', 'ja', 'pt-BR'],
+    values: ['browser', ...'ar de en es fr hi id ja ko pt tr'.split(' ')],
     requiresRestart: true,
   },
   insets: {

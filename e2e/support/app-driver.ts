@@ -8,6 +8,18 @@ export class AppDriver {
     private readonly defaultSwitches: SwitchValues = {},
   ) {}
 
+  /** Makes `soundId` the sound of the day, which otherwise depends on the date. Call it before a launch. */
+  async featureSound(soundId: string): Promise<void> {
+    await this.page.route('**/manifest', async route => {
+      const response = await route.fetch({ headers: {} });
+      const date = new Date().toISOString().slice(0, 10);
+      const manifest = await response.json();
+      await route.fulfill({
+        json: { ...manifest, schedule: [{ date, soundId }] },
+      });
+    });
+  }
+
   async launch(switches: SwitchValues = {}): Promise<void> {
     const query = new URLSearchParams({
       camera: 'performer',

@@ -2,6 +2,8 @@ import { test as base, expect } from '@playwright/test';
 import type { SwitchValues } from '../../dev/switches';
 import { AppDriver } from './app-driver';
 
+export const DEFAULT_SOUND_ID = 'the-last-slice';
+
 export interface TestOptions {
   /** The preview switches that `app.launch` starts from. */
   defaultSwitches: SwitchValues;
@@ -20,8 +22,12 @@ export const test = base.extend<TestOptions & Fixtures>({
   defaultSwitches: [{}, { option: true }],
   screenshotSuffix: ['', { option: true }],
 
-  app: ({ page, defaultSwitches }, use) =>
-    use(new AppDriver(page, defaultSwitches)),
+  app: async ({ page, defaultSwitches }, use) => {
+    const app = new AppDriver(page, defaultSwitches);
+    await app.featureSound(DEFAULT_SOUND_ID);
+    await use(app);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
 
   saveScreenshot: ({ page, screenshotSuffix }, use) =>
     use(async name => {
