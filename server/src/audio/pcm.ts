@@ -1,0 +1,78 @@
+/** Mono audio with samples from -1 to 1. */
+export interface Pcm {
+  samples: Float32Array;
+  sampleRate: number;
+}
+
+export interface PlacedPcm {
+  pcm: Pcm;
+  startMs: number;
+}
+
+export function getDurationMs(pcm: Pcm): number {
+  return (pcm.samples.length / pcm.sampleRate) * 1000;
+}
+
+export function toSampleIndex(positionMs: number, sampleRate: number): number {
+  return Math.round((positionMs / 1000) * sampleRate);
+}
+
+export function createPcmFromInt16(
+  chunks: Int16Array[],
+  sampleRate: number,
+): Pcm {
+  const samples = new Float32Array(
+    chunks.reduce((sampleCount, chunk) => sampleCount + chunk.length, 0),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    samples.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return { samples: samples.map(sample => sample / 32768), sampleRate };
+}
+
+export function slicePcm(pcm: Pcm, startMs: number, endMs: number): Pcm {
+  const samples = pcm.samples.subarray(
+    toSampleIndex(startMs, pcm.sampleRate),
+    toSampleIndex(endMs, pcm.sampleRate),
+  );
+  return { ...pcm, samples };
+}
+
+export function applyGain(pcm: Pcm, gainDb: number): Pcm {
+  const gain = 10 ** (gainDb / 20);
+  return { ...pcm, samples: pcm.samples.map(sample => sample * gain) };
+}
+
+/** Multiplies each sample by the linear gain that `getGain` returns for its position. */
+export function applyEnvelope(
+  pcm: Pcm,
+  getGain: (positionMs: number) => number,
+): Pcm {
+  const samples = pcm.samples.map(
+    (sample, index) => sample * getGain((index / pcm.sampleRate) * 1000),
+  );
+  return { ...pcm, samples };
+}
+
+/** Sums `clips`, which are all at `sampleRate`. Samples outside 0 to `durationMs` are dropped. */
+export function mixPcm(
+  clips: PlacedPcm[],
+  durationMs: number,
+  sampleRate: number,
+): Pcm {
+  const samples = new Float32Array(toSampleIndex(durationMs, sampleRate));
+  for (const { pcm, startMs } of clips) {
+    const offset = toSampleIndex(startMs, sampleRate);
+    const endIndex = Math.min(samples.length, offset + pcm.samples.length);
+    for (let index = Math.max(0, offset); index < endIndex; index++) {
+      samples[index]! += pcm.samples[index - offset]!;
+    }
+  }
+  return { samples, sampleRate };
+}
+
+export function getPeak(samples: Float32Array): number {
+  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+}

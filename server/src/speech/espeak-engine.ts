@@ -1,0 +1,79 @@
+import createEspeak, {
+  type EspeakEvent,
+  type EspeakWorker,
+} from '@echogarden/espeak-ng-emscripten';
+import { createPcmFromInt16 } from '../audio/pcm.js';
+import type { Language } from '../catalog/sound-schema.js';
+import type { Phone, SpeechEngine } from './speech-engine.js';
+
+const ESPEAK_LANGUAGES: Partial<Record<Language, string>> = {
+  en: 'en-us',
+  pt: 'pt-br',
+};
+const WORDS_PER_MINUTE = 165;
+/** The rate for words that are synthesized only to list their phones. */
+const FASTEST_WORDS_PER_MINUTE = 440;
+const DEFAULT_PITCH_RANGE = 50;
+const IPA_VOWEL = /^[aeiouyæøœɐɑɒɔəɚɛɜɤɨɪɯʉʊʌʏᵻ]/;
+
+let espeakPromise: Promise<EspeakWorker> | undefined;
+
+/** Speaks any supported language with eSpeak NG. */
+export const speakWithEspeak: SpeechEngine = async (words, voice, language) => {
+  espeakPromise ??= createEspeak().then(module => new module.eSpeakNGWorker());
+  const espeak = await espeakPromise;
+
+  const voiceName = `${ESPEAK_LANGUAGES[language] ?? language}+${
+    voice.espeak.variant
+  }`;
+  if (espeak.set_voice(voiceName) !== 0) {
+    throw new Error(`eSpeak has no voice named ${voiceName}`);
+  }
+  espeak.set_pitch(Math.min(99, Math.round(voice.espeak.pitch)));
+  espeak.set_range(
+    Math.min(99, Math.round(DEFAULT_PITCH_RANGE * voice.intonation)),
+  );
+  espeak.set_rate(Math.round(WORDS_PER_MINUTE * voice.speed));
+  const { chunks, phones } = synthesizeText(espeak, words.join(' '));
+
+  espeak.set_rate(FASTEST_WORDS_PER_MINUTE);
+  return {
+    pcm: createPcmFromInt16(chunks, espeak.get_samplerate()),
+    phones,
+    phoneNamesByWord: words.map(word =>
+      synthesizeText(espeak, word).phones.map(phone => phone.name),
+    ),
+  };
+};
+
+function synthesizeText(
+  espeak: EspeakWorker,
+  text: string,
+): { chunks: Int16Array[]; phones: Phone[] } {
+  const chunks: Int16Array[] = [];
+  const events: EspeakEvent[] = [];
+  espeak.synthesize(text, (samples, chunkEvents) => {
+    chunks.push(samples);
+    events.push(...chunkEvents);
+  });
+  return { chunks, phones: getPhones(events) };
+}
+
+function getPhones(events: EspeakEvent[]): Phone[] {
+  const boundaries = events.filter(
+    ({ type }) => type === 'phoneme' || type === 'end',
+  );
+  return boundaries.flatMap((event, index) => {
+    // Stress marks depend on the sentence, and "(en)" marks a language switch.
+    const name = (event.id ?? '').replace(/[ˈˌ]|^\(.*/g, '').normalize('NFD');
+    if (event.type !== 'phoneme' || name === '') {
+      return [];
+    }
+    return {
+      name,
+      startMs: event.audio_position,
+      endMs: (boundaries[index + 1] ?? event).audio_position,
+      isVowel: IPA_VOWEL.test(name),
+    };
+  });
+}

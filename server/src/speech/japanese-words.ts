@@ -1,0 +1,80 @@
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+import kuromoji, { type IpadicFeatures, type Tokenizer } from 'kuromoji';
+import { hasLetterOrDigit } from './spoken-text.js';
+
+export interface WordReading {
+  text: string;
+  /** `text` with its kanji replaced by kana. */
+  reading: string;
+}
+
+/** IPADIC tags for a particle, an auxiliary verb and a suffix. */
+const DEPENDENT_TAGS = ['助詞', '助動詞', '接尾'];
+const PREFIX_TAG = '接頭詞';
+const MAX_WORD_LENGTH = 6;
+
+let tokenizerPromise: Promise<Tokenizer<IpadicFeatures>> | undefined;
+
+/** Splits Japanese into content words, each with the particles and endings that follow it. */
+export async function splitJapaneseWords(text: string): Promise<WordReading[]> {
+  tokenizerPromise ??= loadTokenizer();
+  const tokenizer = await tokenizerPromise;
+  // Kuromoji miscounts surrogate pairs and fails on NUL. Spaces keep the offsets.
+  const tokens = tokenizer.tokenize(text.replace(/[\ud800-\udfff\0]/g, ' '));
+
+  const words: WordReading[] = [];
+  let offset = 0;
+  tokens.forEach((token, index) => {
+    const tokenText = text.slice(offset, offset + token.surface_form.length);
+    offset += tokenText.length;
+    const reading = token.pronunciation ?? tokenText;
+    const word = words.at(-1);
+    if (word && continuesWord(word, token, tokens[index - 1])) {
+      word.text += tokenText;
+      word.reading += reading;
+    } else {
+      words.push({ text: tokenText, reading });
+    }
+  });
+  return words;
+}
+
+function continuesWord(
+  word: WordReading,
+  token: IpadicFeatures,
+  previousToken: IpadicFeatures | undefined,
+): boolean {
+  const tokenText = token.surface_form;
+  if (!hasLetterOrDigit(tokenText)) {
+    return !/^[「『（]/.test(tokenText);
+  }
+  if (/\d[.,:]?$/.test(word.text) && /^\d/.test(tokenText)) {
+    return true;
+  }
+  if (/[\s、。！？]$/.test(word.text)) {
+    return false;
+  }
+  const splitsSyllable =
+    /[っッ]$/.test(word.text) || /^[ーっッんゃゅょ]/.test(tokenText);
+  const isDependent =
+    DEPENDENT_TAGS.includes(token.pos) ||
+    DEPENDENT_TAGS.includes(token.pos_detail_1) ||
+    previousToken?.pos === PREFIX_TAG;
+  return (
+    splitsSyllable ||
+    (isDependent && word.text.length + tokenText.length <= MAX_WORD_LENGTH)
+  );
+}
+
+/** Takes about 2 s and 300 MB, so it runs on the first Japanese text. */
+function loadTokenizer(): Promise<Tokenizer<IpadicFeatures>> {
+  const manifestPath = createRequire(import.meta.url).resolve(
+    'kuromoji/package.json',
+  );
+  const builder = kuromoji.builder({
+    dicPath: join(dirname(manifestPath), 'dict'),
+  });
+  return promisify(builder.build.bind(builder))();
+}

@@ -1,0 +1,40 @@
+import { masterAudio } from '../audio/master-audio.js';
+import {
+  createCue,
+  DEFAULT_PAUSE_MS,
+  sequenceSpeech,
+} from './sequence-speech.js';
+import { speakWords } from './speak-words.js';
+import {
+  NothingToSayError,
+  type SpeechSynthesizer,
+} from './speech-synthesizer.js';
+import { splitWords } from './split-words.js';
+
+const SAMPLE_RATE = 24000;
+
+/**
+ * Synthesizes with Flite, eSpeak NG and FFmpeg, which load on first use. It
+ * blocks its thread, so a server calls it from a worker.
+ */
+export const wasmSpeechSynthesizer: SpeechSynthesizer = {
+  async synthesize(turns) {
+    const lines = [];
+    for (const [turnIndex, turn] of turns.entries()) {
+      const words = await splitWords(turn.text, turn.language);
+      const speech = await speakWords(words, turn, SAMPLE_RATE);
+      if (!speech) {
+        throw new NothingToSayError(turnIndex);
+      }
+      const isLastTurn = turnIndex === turns.length - 1;
+      lines.push({ speech, pauseMs: isLastTurn ? 0 : DEFAULT_PAUSE_MS });
+    }
+    const { pcm, wordsByLine } = sequenceSpeech(lines, SAMPLE_RATE);
+    return {
+      ...(await masterAudio(pcm)),
+      transcript: turns.map((turn, index) =>
+        createCue(wordsByLine[index]!, turn.speaker),
+      ),
+    };
+  },
+};
