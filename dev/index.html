@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <title>Lipcue</title>
+    <!-- NativeWind reads this style sheet as soon as its module loads. -->
+    <link rel="stylesheet" href="./base.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -1,14 +1,19 @@
+import type { ComponentType } from 'react';
 import { createRoot } from 'react-dom/client';
 import logoUrl from '../assets/logo.svg';
-import './fonts.css';
+
+interface PageModule {
+  Page: ComponentType;
+}
 
 const FRAME_MIN_WINDOW_WIDTH = 800;
 
+const loadFramePage = (): Promise<PageModule> => import('./frame/FramePage');
+const loadAppPage = (): Promise<PageModule> => import('./index');
+
 // The frame loads this same page in an iframe, where the window is narrow.
-const { Page } =
-  window.innerWidth >= FRAME_MIN_WINDOW_WIDTH
-    ? await import('./frame/FramePage')
-    : await import('./index');
+const isWideWindow = window.innerWidth >= FRAME_MIN_WINDOW_WIDTH;
+const { Page } = await (isWideWindow ? loadFramePage() : loadAppPage());
 
 createRoot(document.getElementById('root')!).render(
   <>

@@ -1,3 +1,5 @@
+@import '../global.css';
+
 @font-face {
   font-family: 'Figtree';
   font-weight: 400;
