@@ -3,29 +3,29 @@
 @font-face {
   font-family: 'Figtree';
   font-weight: 400;
-  src: url('../assets/fonts/Figtree-Regular.ttf');
+  src: url('/fonts/Figtree-Regular.ttf');
 }
 
 @font-face {
   font-family: 'Figtree';
   font-weight: 600;
-  src: url('../assets/fonts/Figtree-SemiBold.ttf');
+  src: url('/fonts/Figtree-SemiBold.ttf');
 }
 
 @font-face {
   font-family: 'Figtree';
   font-weight: 700;
-  src: url('../assets/fonts/Figtree-Bold.ttf');
+  src: url('/fonts/Figtree-Bold.ttf');
 }
 
 @font-face {
   font-family: 'Bricolage Grotesque';
   font-weight: 700;
-  src: url('../assets/fonts/BricolageGrotesque-Bold.ttf');
+  src: url('/fonts/BricolageGrotesque-Bold.ttf');
 }
 
 @font-face {
   font-family: 'Bricolage Grotesque';
   font-weight: 800;
-  src: url('../assets/fonts/BricolageGrotesque-ExtraBold.ttf');
+  src: url('/fonts/BricolageGrotesque-ExtraBold.ttf');
 }

@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <title>Lipcue</title>
+    <link rel="icon" href="/logo.svg" />
     <!-- NativeWind reads this style sheet as soon as its module loads. -->
     <link rel="stylesheet" href="./base.css" />
   </head>

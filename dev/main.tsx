@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
 import { createRoot } from 'react-dom/client';
-import logoUrl from '../assets/logo.svg';
 
 interface PageModule {
   Page: ComponentType;
@@ -15,9 +14,4 @@ const loadAppPage = (): Promise<PageModule> => import('./index');
 const isWideWindow = window.innerWidth >= FRAME_MIN_WINDOW_WIDTH;
 const { Page } = await (isWideWindow ? loadFramePage() : loadAppPage());
 
-createRoot(document.getElementById('root')!).render(
-  <>
-    <link rel="icon" href={logoUrl} />
-    <Page />
-  </>,
-);
+createRoot(document.getElementById('root')!).render(<Page />);

@@ -1,6 +1,5 @@
 import { clear } from 'idb-keyval';
 import { useRef, type JSX } from 'react';
-import logoUrl from '../../assets/logo.svg';
 import { SWITCHES, type SwitchName } from '../switches';
 import { SwitchControl } from './SwitchControl';
 import './frame-page.css';
@@ -29,7 +28,7 @@ export function Page(): JSX.Element {
       </div>
       <aside>
         <header>
-          <img src={logoUrl} alt="" width={44} height={44} />
+          <img src="/logo.svg" alt="" width={44} height={44} />
           <div>
             <h1>Lipcue preview</h1>
             <p>Each switch is also a query parameter.</p>

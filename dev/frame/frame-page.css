@@ -1,7 +1,3 @@
-body:has(.frame-page) {
-  margin: 0;
-}
-
 .frame-page {
   display: flex;
   align-items: center;
@@ -57,6 +53,7 @@ body:has(.frame-page) {
     margin: 20px 16px 8px;
     color: #b4aec2;
     font-size: 12px;
+    font-weight: 700;
     letter-spacing: 0.08em;
     text-transform: uppercase;
   }
