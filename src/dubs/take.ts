@@ -1,0 +1,37 @@
+import { createAction } from '@reduxjs/toolkit';
+import type { DubbableSound } from '../sounds/dubbable-sound';
+
+/** A finished capture. */
+export interface Take {
+  dubId: string;
+  sound: DubbableSound;
+  /** The captured file, from `createTemporaryPath`; the dub takes ownership of it. */
+  videoPath: string;
+  speed: number;
+  /** The video time at which audio position 0 was heard. */
+  captureLeadMs: number;
+  videoDurationMs: number;
+  lookId: string;
+  /** The unconfirmed dub that is deleted once this take is stored. */
+  replacedDubId?: string;
+}
+
+/** Creates the dub synchronously, so Result can open right after the dispatch. */
+export const takeRecorded = createAction<Take>('dubs/takeRecorded');
+
+/** Returns the retimed length of the video after the lead, at most the sound's length. */
+export function getClipDurationMs({
+  sound,
+  speed,
+  captureLeadMs,
+  videoDurationMs,
+}: Pick<
+  Take,
+  'sound' | 'speed' | 'captureLeadMs' | 'videoDurationMs'
+>): number {
+  const performanceMs = videoDurationMs - Math.max(captureLeadMs, 0);
+  return Math.min(
+    Math.max(Math.floor(performanceMs / speed), 0),
+    sound.durationMs,
+  );
+}
