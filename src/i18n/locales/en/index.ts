@@ -1,6 +1,7 @@
 import { common } from './common';
 import { crash } from './crash';
 import { home } from './home';
+import { looks } from './looks';
 import { onboarding } from './onboarding';
 import { sound } from './sound';
 import { tabs } from './tabs';
@@ -9,6 +10,7 @@ export const en = {
   common,
   crash,
   home,
+  looks,
   onboarding,
   sound,
   tabs,
