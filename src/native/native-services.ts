@@ -1,0 +1,31 @@
+import type { Services } from '../services/services';
+import { CameraPreview } from './camera/CameraPreview';
+import { getPermission, requestPermission } from './camera/permission';
+import { createDevice } from './device';
+import { files } from './files';
+import { gallery } from './gallery';
+import { mediaEngine } from './media-engine';
+import { createNetwork } from './network';
+import { AudioPlayer } from './players/AudioPlayer';
+import { VideoPlayer } from './players/VideoPlayer';
+import { secureStorage } from './secure-storage';
+import { deleteSharedCopy, shareSheet } from './share-sheet';
+import { storage } from './storage';
+
+export function createNativeServices(): Services {
+  deleteSharedCopy().catch(console.warn);
+
+  return {
+    AudioPlayer,
+    VideoPlayer,
+    camera: { getPermission, requestPermission, Preview: CameraPreview },
+    device: createDevice(),
+    files,
+    gallery,
+    mediaEngine,
+    network: createNetwork(),
+    secureStorage,
+    shareSheet,
+    storage,
+  };
+}
