@@ -1,5 +1,4 @@
 import type { OpenAPIHono } from '@hono/zod-openapi';
-import { requestId } from 'hono/request-id';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.js';
 import { createHealthRoutes } from './health/health-routes.js';
@@ -23,16 +22,15 @@ export function createApp(dependencies: AppDependencies): OpenAPIHono {
   const { logger } = dependencies;
   const app = createRouter();
 
-  app.use(requestId(), logRequests(logger));
+  app.use(logRequests(logger));
   app.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', limitBodySize);
 
   app.route('/', createManifestRoutes(dependencies));
   app.route('/', createMediaRoutes(dependencies));
   app.route('/', createHealthRoutes(dependencies));
 
-  app.notFound(context => {
-    const error = new ApiError('not_found', 'No route matches the request.');
-    return context.json(error.toJSON(), error.status);
+  app.notFound(() => {
+    throw new ApiError('not_found', 'No route matches the request.');
   });
   app.onError(handleErrors(logger));
   return app;

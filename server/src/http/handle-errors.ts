@@ -7,11 +7,14 @@ import { ApiError } from './api-error.js';
 export function handleErrors(logger: Logger): ErrorHandler {
   return (error, context) => {
     const apiError = toApiError(error);
+    const requestId = context.get('requestId');
     if (apiError.status >= 500) {
-      const requestId = context.get('requestId');
       logger.error({ requestId, err: error }, 'Request failed');
     }
-    return context.json(apiError.toJSON(), apiError.status);
+    return context.json(apiError.toJSON(), apiError.status, {
+      'Cache-Control': 'no-store',
+      'X-Request-Id': requestId,
+    });
   };
 }
 

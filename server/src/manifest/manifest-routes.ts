@@ -40,12 +40,14 @@ export function createManifestRoutes(
 
   return createRouter().openapi(getManifestRoute, async context => {
     const { etag, bodies } = await cache.getManifest();
-    context.header('ETag', etag);
-    context.header('Cache-Control', 'no-cache');
-    context.header('Vary', 'Accept-Encoding');
+    const cacheHeaders = {
+      'Cache-Control': 'no-cache',
+      ETag: etag,
+      Vary: 'Accept-Encoding',
+    };
     // Weak comparison: the quoted tag matches with or without its W/ prefix.
     if (context.req.header('If-None-Match')?.includes(etag.slice(2))) {
-      return context.body(null, 304);
+      return new Response(null, { status: 304, headers: cacheHeaders });
     }
 
     const encoding = accepts(context, {
@@ -53,10 +55,14 @@ export function createManifestRoutes(
       supports: ['br', 'gzip'],
       default: 'identity',
     }) as ContentEncoding;
-    if (encoding !== 'identity') {
-      context.header('Content-Encoding', encoding);
-    }
-    context.header('Content-Type', 'application/json');
-    return context.newResponse(bodies[encoding], 200);
+    // The Node adapter writes a plain header object directly, whereas
+    // context.body() would copy it through a Headers instance.
+    return new Response(bodies[encoding], {
+      headers: {
+        ...cacheHeaders,
+        'Content-Type': 'application/json',
+        ...(encoding !== 'identity' && { 'Content-Encoding': encoding }),
+      },
+    });
   });
 }

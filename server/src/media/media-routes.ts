@@ -97,11 +97,12 @@ export function createMediaRoutes({
       ETag: etag,
     };
     if (range === 'all') {
-      return context.body(body, 200, headers);
+      return new Response(body, { headers });
     }
-    return context.body(body, 206, {
-      ...headers,
-      'Content-Range': `bytes ${range.start}-${range.end}/${audio.length}`,
+    const contentRange = `bytes ${range.start}-${range.end}/${audio.length}`;
+    return new Response(body, {
+      status: 206,
+      headers: { ...headers, 'Content-Range': contentRange },
     });
   });
 }
