@@ -1,10 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { LANGUAGES } from '../i18n/languages';
+import { LOOK_IDS } from '../looks/looks';
+import { SPEEDS, TIMER_OPTIONS_SECONDS } from '../recording/recording-options';
 
 export const settingsSchema = v.object({
   language: v.picklist(LANGUAGES),
   hasFinishedOnboarding: v.boolean(),
+  cameraPosition: v.picklist(['front', 'back']),
+  speed: v.picklist(SPEEDS),
+  timerSeconds: v.picklist(TIMER_OPTIONS_SECONDS),
+  lookId: v.picklist(LOOK_IDS),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
@@ -12,6 +18,10 @@ export type Settings = v.InferOutput<typeof settingsSchema>;
 export const DEFAULT_SETTINGS: Settings = {
   language: 'en',
   hasFinishedOnboarding: false,
+  cameraPosition: 'front',
+  speed: 1,
+  timerSeconds: 3,
+  lookId: 'none',
 };
 
 export const settingsSlice = createSlice({

@@ -1,3 +1,4 @@
+import { camera } from './camera';
 import { common } from './common';
 import { crash } from './crash';
 import { home } from './home';
@@ -7,6 +8,7 @@ import { sound } from './sound';
 import { tabs } from './tabs';
 
 export const en = {
+  camera,
   common,
   crash,
   home,

@@ -1,0 +1,68 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { SPEEDS, type Speed } from '../../../recording/recording-options';
+
+function getHintName(speed: Speed): 'slow' | 'normal' | 'fast' {
+  if (speed === 1) {
+    return 'normal';
+  }
+  return speed < 1 ? 'slow' : 'fast';
+}
+
+interface SpeedSelectorProps {
+  selectedSpeed: Speed;
+  onSelect(speed: Speed): void;
+}
+
+export function SpeedSelector({
+  selectedSpeed,
+  onSelect,
+}: SpeedSelectorProps): React.JSX.Element {
+  const { t, i18n } = useTranslation();
+  return (
+    <View className="items-center gap-1.5 px-4">
+      <Text
+        variant="caption"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.3}
+        className="text-center"
+      >
+        {t(`camera.speedHints.${getHintName(selectedSpeed)}`)}
+      </Text>
+      <View
+        role="radiogroup"
+        aria-label={t('camera.speed')}
+        className="w-full max-w-[336px] flex-row rounded-full bg-scrim/50"
+      >
+        {SPEEDS.map(speed => {
+          const isSelected = speed === selectedSpeed;
+          return (
+            <Pressable
+              key={speed}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(speed)}
+              className="h-11 min-w-11 grow p-1 active:opacity-70"
+            >
+              <View
+                className={`flex-1 items-center justify-center rounded-full px-1.5 ${
+                  isSelected ? 'bg-white' : 'bg-transparent'
+                }`}
+              >
+                <Text
+                  variant="label"
+                  color={isSelected ? 'ink' : 'white'}
+                  maxFontSizeMultiplier={1.15}
+                >
+                  {`${speed.toLocaleString(i18n.language)}×`}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
