@@ -1,3 +1,4 @@
+import { createFakeCamera } from './fake-camera';
 import { createFakeDevice } from './fake-device';
 import { createFakeFiles } from './fake-files';
 import { createFakeNetwork } from './fake-network';
@@ -7,6 +8,7 @@ export function createFakeServices() {
   const network = createFakeNetwork();
   const files = createFakeFiles(network);
   return {
+    camera: createFakeCamera(files),
     device: createFakeDevice(),
     files,
     gallery: { saveVideo: jest.fn(async () => 'saved') },
