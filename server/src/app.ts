@@ -4,7 +4,7 @@ import type { Database } from './database/database.js';
 import { createHealthRoutes } from './health/health-routes.js';
 import { ApiError } from './http/api-error.js';
 import { createRouter } from './http/create-router.js';
-import { handleErrors } from './http/handle-errors.js';
+import { createErrorHandler } from './http/error-handler.js';
 import { limitBodySize } from './http/limit-body-size.js';
 import { logRequests } from './http/log-requests.js';
 import { createManifestRoutes } from './manifest/manifest-routes.js';
@@ -29,9 +29,13 @@ export function createApp(dependencies: AppDependencies): OpenAPIHono {
   app.route('/', createMediaRoutes(dependencies));
   app.route('/', createHealthRoutes(dependencies));
 
-  app.notFound(() => {
-    throw new ApiError('not_found', 'No route matches the request.');
-  });
-  app.onError(handleErrors(logger));
+  const handleError = createErrorHandler(logger);
+  app.onError(handleError);
+  app.notFound(context =>
+    handleError(
+      new ApiError('not_found', 'No route matches the request.'),
+      context,
+    ),
+  );
   return app;
 }

@@ -1,6 +1,7 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { DEFAULT_CATALOG_DIRECTORY } from '../src/catalog/catalog-files.js';
 import { readCatalog } from '../src/catalog/read-catalog.js';
 import {
   createAudio,
@@ -176,5 +177,13 @@ describe('readCatalog', () => {
     });
 
     expect((await readCatalog(directory)).sounds).toHaveLength(1);
+  });
+});
+
+describe('the committed catalog', () => {
+  it('is valid', async () => {
+    const { sounds } = await readCatalog(DEFAULT_CATALOG_DIRECTORY);
+
+    expect(sounds.map(sound => sound.row.id)).toContain('the-last-slice');
   });
 });

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { isDatabaseUnavailable } from '../database/is-database-unavailable.js';
 import { ApiError } from './api-error.js';
 
-export function handleErrors(logger: Logger): ErrorHandler {
+export function createErrorHandler(logger: Logger): ErrorHandler {
   return (error, context) => {
     const apiError = toApiError(error);
     const requestId = context.get('requestId');
