@@ -1,8 +1,6 @@
 import type { Recorder } from 'react-native-vision-camera';
 import type { CaptureTimes } from './video-origin';
 
-declare const performance: { now(): number };
-
 const POLL_INTERVAL_MS = 20;
 const FIRST_FRAME_TIMEOUT_MS = 5000;
 
