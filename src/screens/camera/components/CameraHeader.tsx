@@ -20,7 +20,7 @@ export function CameraHeader({
 }: CameraHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
-    <View className="absolute inset-x-0 top-0 flex-row items-center gap-2 px-4">
+    <View className="absolute inset-x-0 top-0 z-10 flex-row items-center gap-2 px-4">
       <IconButton
         icon={X}
         label={t('common.close')}

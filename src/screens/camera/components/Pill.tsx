@@ -20,7 +20,7 @@ export function Pill({
     <View
       role={role}
       accessible
-      className="min-h-9 shrink flex-row items-center gap-2 self-center rounded-card bg-scrim/60 px-3.5 py-2"
+      className="min-h-9 shrink flex-row items-center gap-2 rounded-card bg-scrim/60 px-3.5 py-2"
     >
       {leading}
       <Text

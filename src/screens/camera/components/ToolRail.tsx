@@ -4,7 +4,7 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { LucideIcon } from 'lucide-react-native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -14,6 +14,8 @@ import {
   settingsChanged,
 } from '../../../settings/settings-slice';
 import { useCameraFlip } from '../hooks/use-camera-flip';
+
+const MIN_COLUMN_WINDOW_HEIGHT = 660;
 
 interface ToolButtonProps {
   icon: LucideIcon;
@@ -44,18 +46,19 @@ function ToolButton({
   );
 }
 
-/** A column at the screen's edge, which wraps to a row where the screen is short. */
+/** A column at the screen's edge, or a row where the screen is short. */
 export function ToolRail(): React.JSX.Element {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { timerSeconds } = useSelector(selectSettings);
   const { flipLabel, flipCamera } = useCameraFlip();
+  const isColumn = useWindowDimensions().height >= MIN_COLUMN_WINDOW_HEIGHT;
   const timerValue =
     timerSeconds > 0
       ? t('camera.timerSeconds', { seconds: timerSeconds })
       : t('camera.timerOff');
   return (
-    <View className="min-h-14 flex-1 flex-wrap content-end justify-center gap-2 px-4">
+    <View className={`gap-2 ${isColumn ? 'flex-col' : 'flex-row'}`}>
       <ToolButton
         icon={SwitchCamera}
         label={flipLabel}
