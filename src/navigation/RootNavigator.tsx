@@ -6,6 +6,7 @@ import {
   relaunchRequested,
   selectLaunchStatus,
 } from '../lifecycle/lifecycle-slice';
+import { CameraScreen } from '../screens/camera/CameraScreen';
 import { CrashScreen } from '../screens/crash/CrashScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { selectHasFinishedOnboarding } from '../settings/settings-slice';
@@ -37,6 +38,11 @@ export function RootNavigator(): React.JSX.Element | null {
         {hasFinishedOnboarding ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="Camera"
+              component={CameraScreen}
+              options={{ gestureEnabled: false }}
+            />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -18,6 +18,7 @@ import {
   selectSettings,
   settingsChanged,
 } from '../../../settings/settings-slice';
+import { useBackPress } from '../hooks/use-back-press';
 import { ControlsScrim } from './ControlsScrim';
 import { Pill } from './Pill';
 import { RecordButton } from './RecordButton';
@@ -27,12 +28,14 @@ import { ToolRail } from './ToolRail';
 interface SetupControlsProps {
   take: TakeControls;
   isDownloaded: boolean;
+  onBackPress(): void;
 }
 
 /** The settings and buttons between takes. */
 export function SetupControls({
   take,
   isDownloaded,
+  onBackPress,
 }: SetupControlsProps): React.JSX.Element {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -40,6 +43,7 @@ export function SetupControls({
   const isStorageLow = useIsStorageLow();
   const { playback } = take;
   const isRehearsing = playback.status === 'playing';
+  useBackPress(onBackPress);
 
   return (
     <>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import type { TakeControls } from '../../../recording/use-take';
+import { useBackPress } from '../hooks/use-back-press';
 import { Countdown } from './Countdown';
 import { Pill } from './Pill';
 import { StopButton } from './StopButton';
@@ -21,6 +22,7 @@ export function TakeOverlay({
   speed,
 }: TakeOverlayProps): React.JSX.Element {
   const { t } = useTranslation();
+  useBackPress(stop);
 
   if (state.phase === 'countdown') {
     return (

@@ -9,7 +9,6 @@ import { selectSettings } from '../../../settings/settings-slice';
 import type { DubbableSound } from '../../../sounds/dubbable-sound';
 import { Teleprompter } from '../../../teleprompter/Teleprompter';
 import { TeleprompterScrim } from '../../../teleprompter/TeleprompterScrim';
-import { useBackPress } from '../hooks/use-back-press';
 import { useCameraTake, type RecordedTake } from '../hooks/use-camera-take';
 import { useKeepAwake } from '../hooks/use-keep-awake';
 import { CameraHeader } from './CameraHeader';
@@ -40,7 +39,6 @@ export function Viewfinder({
   const isIdle = take.state.phase === 'idle';
 
   useKeepAwake();
-  useBackPress(isIdle ? onClose : take.stop);
 
   if (isIdle && isCameraUnavailable) {
     return (
@@ -63,16 +61,13 @@ export function Viewfinder({
     <Screen
       isAlwaysDark
       backdrop={
-        <>
-          <camera.Preview
-            position={cameraPosition}
-            frameRate={getCaptureFrameRate(speed)}
-            colorMatrix={colorMatrix}
-            onRecorderChange={take.setRecorder}
-            onUnavailable={() => setIsCameraUnavailable(true)}
-          />
-          <TeleprompterScrim />
-        </>
+        <camera.Preview
+          position={cameraPosition}
+          frameRate={getCaptureFrameRate(speed)}
+          colorMatrix={colorMatrix}
+          onRecorderChange={take.setRecorder}
+          onUnavailable={() => setIsCameraUnavailable(true)}
+        />
       }
     >
       {playback.player}
@@ -81,7 +76,10 @@ export function Viewfinder({
         {isIdle && playback.status !== 'playing' && (
           <CameraHeader sound={sound} onClose={onClose} />
         )}
-        <View className="pointer-events-none mt-4 px-5">
+        <View className="pointer-events-none px-5 pt-4">
+          <View className="absolute inset-x-0 -top-24 bottom-0">
+            <TeleprompterScrim />
+          </View>
           <Teleprompter
             transcript={sound.transcript}
             waveformPeaks={sound.waveformPeaks}
@@ -91,7 +89,11 @@ export function Viewfinder({
           />
         </View>
         {isIdle ? (
-          <SetupControls take={take} isDownloaded={isDownloaded} />
+          <SetupControls
+            take={take}
+            isDownloaded={isDownloaded}
+            onBackPress={onClose}
+          />
         ) : (
           <TakeOverlay
             take={take}
