@@ -4,7 +4,7 @@ import Animated, {
   clamp,
   useAnimatedStyle,
   useDerivedValue,
-  type SharedValue,
+  type DerivedValue,
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { usePalette, type ColorToken } from '../theme/theme';
@@ -20,7 +20,7 @@ export interface WaveformProps {
   height?: number;
   color?: ColorToken;
   /** With `durationMs`, draws the played part in `playedColor` and dims the rest. */
-  positionMs?: SharedValue<number>;
+  positionMs?: DerivedValue<number>;
   durationMs?: number;
   playedColor?: ColorToken;
   hasPlayhead?: boolean;

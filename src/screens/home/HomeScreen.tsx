@@ -17,7 +17,7 @@ export function HomeScreen(): React.JSX.Element {
       <TabHeader title={t('common.appName')} leading={<Logo size={34} />} />
       <ScrollView contentContainerClassName="grow px-5 pb-6 pt-1">
         {dailySound ? (
-          <DailySoundCard sound={dailySound} />
+          <DailySoundCard key={dailySound.id} sound={dailySound} />
         ) : (
           <CatalogPlaceholder
             skeleton={<View className="h-80 rounded-[28px] bg-control" />}

@@ -6,6 +6,7 @@ import { looks } from './looks';
 import { onboarding } from './onboarding';
 import { sound } from './sound';
 import { tabs } from './tabs';
+import { teleprompter } from './teleprompter';
 
 export const en = {
   camera,
@@ -16,4 +17,5 @@ export const en = {
   onboarding,
   sound,
   tabs,
+  teleprompter,
 };

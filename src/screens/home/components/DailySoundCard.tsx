@@ -9,9 +9,16 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { GradientSurface } from '../../../components/GradientSurface';
 import { Text } from '../../../components/Text';
+import { Waveform } from '../../../components/Waveform';
 import { formatDuration } from '../../../i18n/format-duration';
+import { PreviewButton } from '../../../playback/PreviewButton';
+import { useSoundPreview } from '../../../playback/use-sound-preview';
 import { selectLanguage } from '../../../settings/settings-slice';
+import { containsTallScript } from '../../../teleprompter/typography';
 import { TEXT_SAFE_GRADIENTS } from '../../../theme/gradients';
+import { getQuote } from '../get-quote';
+
+const TALL_SCRIPT_STYLE = { lineHeight: 48 };
 
 interface DailySoundCardProps {
   sound: Sound;
@@ -23,9 +30,11 @@ export function DailySoundCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = sound.title[useSelector(selectLanguage)];
-  const firstCue = sound.transcript.at(0);
+  const preview = useSoundPreview();
+  const quote = getQuote(sound.transcript);
+  const headline = quote ? t('home.quote', { text: quote }) : title;
   const details = [
-    title,
+    ...(quote ? [title] : []),
     t(`sound.moods.${sound.mood}`),
     formatDuration(sound.durationMs),
   ];
@@ -44,23 +53,47 @@ export function DailySoundCard({
         </Text>
         <Badge label={t('sound.freeToday')} variant="overlay" />
       </View>
-      <Text variant="title" color="white" numberOfLines={4}>
-        {firstCue ? t('home.quote', { text: firstCue.text }) : title}
-      </Text>
-      <Text variant="label" color="white">
-        {details.join(' · ')}
-      </Text>
-      <Button
-        label={t('home.dubIt')}
-        icon={Video}
-        variant="white"
-        className="mt-2"
-        onPress={() =>
-          navigation.navigate('Camera', {
-            soundRef: { type: 'library', id: sound.id },
-          })
-        }
+      <View className="gap-2">
+        <Text
+          variant="title"
+          color="white"
+          numberOfLines={4}
+          maxFontSizeMultiplier={1.4}
+          style={containsTallScript(headline) && TALL_SCRIPT_STYLE}
+        >
+          {headline}
+        </Text>
+        <Text variant="label" color="white">
+          {details.join(' · ')}
+        </Text>
+      </View>
+      <Waveform
+        peaks={sound.waveformPeaks}
+        color="white"
+        positionMs={preview.positionMs}
+        durationMs={sound.durationMs}
       />
+      <View className="mt-1 flex-row items-center gap-3">
+        <PreviewButton
+          title={title}
+          status={preview.getStatus(sound)}
+          variant="overlay"
+          size="large"
+          onPress={() => preview.toggle(sound)}
+        />
+        <Button
+          label={t('home.dubIt')}
+          icon={Video}
+          variant="white"
+          className="flex-1"
+          onPress={() =>
+            navigation.navigate('Camera', {
+              soundRef: { type: 'library', id: sound.id },
+            })
+          }
+        />
+      </View>
+      {preview.player}
     </GradientSurface>
   );
 }
