@@ -1,4 +1,5 @@
 import React from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Sheet } from './Sheet';
@@ -13,7 +14,7 @@ interface ActionSheetProps {
   actions: ButtonProps[];
 }
 
-/** A question or a menu: a title, an optional message and one button per action. */
+/** A question or a menu: a title, an optional message, one button per action and Cancel. */
 export function ActionSheet({
   isOpen,
   onClose,
@@ -21,6 +22,7 @@ export function ActionSheet({
   message,
   actions,
 }: ActionSheetProps): React.JSX.Element {
+  const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       {message !== undefined && (
@@ -39,6 +41,12 @@ export function ActionSheet({
             }}
           />
         ))}
+        <Button
+          label={t('common.cancel')}
+          variant="plain"
+          size="small"
+          onPress={onClose}
+        />
       </View>
     </Sheet>
   );

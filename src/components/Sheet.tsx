@@ -14,6 +14,8 @@ import { ThemeProvider } from '../theme/ThemeProvider';
 import { Text } from './Text';
 
 const CORNER_RADIUS = 28;
+/** The sheet follows only vertical drags, so a slider or a strip inside it keeps horizontal ones. */
+const DRAG_THRESHOLD: [number, number] = [-10, 10];
 
 export interface SheetProps {
   isOpen: boolean;
@@ -84,6 +86,8 @@ export function Sheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       topInset={insets.top}
+      activeOffsetY={DRAG_THRESHOLD}
+      failOffsetX={DRAG_THRESHOLD}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}

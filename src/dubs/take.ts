@@ -1,4 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
+import type { LookId } from '../looks/looks';
 import type { DubbableSound } from '../sounds/dubbable-sound';
 
 /** A finished capture. */
@@ -11,13 +12,15 @@ export interface Take {
   /** The video time at which audio position 0 was heard. */
   captureLeadMs: number;
   videoDurationMs: number;
-  lookId: string;
+  lookId: LookId;
   /** The unconfirmed dub that is deleted once this take is stored. */
   replacedDubId?: string;
 }
 
 /** Creates the dub synchronously, so Result can open right after the dispatch. */
-export const takeRecorded = createAction<Take>('dubs/takeRecorded');
+export const takeRecorded = createAction('dubs/takeRecorded', (take: Take) => ({
+  payload: { ...take, createdAt: new Date().toISOString() },
+}));
 
 /** Returns the retimed length of the video after the lead, at most the sound's length. */
 export function getClipDurationMs({

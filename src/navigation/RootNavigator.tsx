@@ -8,7 +8,9 @@ import {
 } from '../lifecycle/lifecycle-slice';
 import { CameraScreen } from '../screens/camera/CameraScreen';
 import { CrashScreen } from '../screens/crash/CrashScreen';
+import { DubPlayerScreen } from '../screens/dub-player/DubPlayerScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { ResultScreen } from '../screens/result/ResultScreen';
 import { selectHasFinishedOnboarding } from '../settings/settings-slice';
 import { usePalette } from '../theme/theme';
 import type { StackParamList } from './routes';
@@ -43,6 +45,12 @@ export function RootNavigator(): React.JSX.Element | null {
               component={CameraScreen}
               options={{ gestureEnabled: false }}
             />
+            <Stack.Screen
+              name="Result"
+              component={ResultScreen}
+              options={{ gestureEnabled: false }}
+            />
+            <Stack.Screen name="DubPlayer" component={DubPlayerScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

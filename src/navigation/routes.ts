@@ -12,7 +12,8 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `replacedDubId` marks a retake of that unconfirmed dub. */
   Camera: { soundRef: SoundRef; replacedDubId?: string };
-  Result: { dubId: string };
+  /** `isAdjusting` marks a saved dub that was opened from its player. */
+  Result: { dubId: string; isAdjusting?: boolean };
   DubPlayer: { dubId: string };
 };
 

@@ -1,10 +1,14 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { catalogSlice } from '../catalog/catalog-slice';
+import { dubsSlice } from '../dubs/dubs-slice';
+import { exportSlice } from '../dubs/export-slice';
 import { lifecycleSlice } from '../lifecycle/lifecycle-slice';
 import { settingsSlice } from '../settings/settings-slice';
 
 export const rootReducer = combineSlices(
   catalogSlice,
+  dubsSlice,
+  exportSlice,
   lifecycleSlice,
   settingsSlice,
 );

@@ -9,6 +9,7 @@ import {
 import { createApiClient } from '../api/api-client';
 import { loadInstallId } from '../api/install-id';
 import { loadCatalog, watchCatalog } from '../catalog/catalog-saga';
+import { loadDubs, watchDubs } from '../dubs/dubs-saga';
 import { watchLifecycle } from '../lifecycle/lifecycle-saga';
 import {
   launchStatusChanged,
@@ -21,9 +22,14 @@ import { resetTemporaryDirectory } from '../storage/temporary-files';
 type Saga = () => SagaGenerator<unknown>;
 
 /** These read the device only, and finish before the first screen shows. */
-const LOADERS: Saga[] = [loadCatalog, loadSettings];
+const LOADERS: Saga[] = [loadCatalog, loadDubs, loadSettings];
 
-const WATCHERS: Saga[] = [watchCatalog, watchLifecycle, watchSettings];
+const WATCHERS: Saga[] = [
+  watchCatalog,
+  watchDubs,
+  watchLifecycle,
+  watchSettings,
+];
 
 function* runApp(): SagaGenerator<void> {
   const { files, network, secureStorage } = yield* getServices();

@@ -1,24 +1,38 @@
+import type { Gallery, ShareSheet } from '../../src/services/sharing';
 import { createFakeCamera } from './fake-camera';
 import { createFakeAudio } from './fake-audio-player';
 import { createFakeDevice } from './fake-device';
 import { createFakeFiles } from './fake-files';
+import { createFakeMediaEngine } from './fake-media-engine';
 import { createFakeNetwork } from './fake-network';
 import { createFakeStorage } from './fake-storage';
+import { createFakeVideoPlayer } from './fake-video-player';
 
 export function createFakeServices() {
   const network = createFakeNetwork();
   const files = createFakeFiles(network);
   const audio = createFakeAudio();
   return {
+    VideoPlayer: createFakeVideoPlayer(files),
     camera: createFakeCamera(files),
     audio,
     AudioPlayer: audio.Player,
     device: createFakeDevice(),
     files,
-    gallery: { saveVideo: jest.fn(async () => 'saved') },
+    gallery: {
+      saveVideo: jest.fn<ReturnType<Gallery['saveVideo']>, [string]>(
+        async () => 'saved',
+      ),
+    },
+    mediaEngine: createFakeMediaEngine(files),
     network,
     secureStorage: createFakeStorage(),
-    shareSheet: { shareVideo: jest.fn(async () => 'shared') },
+    shareSheet: {
+      shareVideo: jest.fn<
+        ReturnType<ShareSheet['shareVideo']>,
+        [string, string]
+      >(async () => 'shared'),
+    },
     storage: createFakeStorage(),
   };
 }

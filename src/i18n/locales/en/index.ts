@@ -1,9 +1,12 @@
 import { camera } from './camera';
 import { common } from './common';
 import { crash } from './crash';
+import { dubs } from './dubs';
 import { home } from './home';
 import { looks } from './looks';
+import { myDubs } from './my-dubs';
 import { onboarding } from './onboarding';
+import { result } from './result';
 import { sound } from './sound';
 import { tabs } from './tabs';
 import { teleprompter } from './teleprompter';
@@ -12,9 +15,12 @@ export const en = {
   camera,
   common,
   crash,
+  dubs,
   home,
   looks,
+  myDubs,
   onboarding,
+  result,
   sound,
   tabs,
   teleprompter,

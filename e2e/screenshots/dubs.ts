@@ -1,0 +1,109 @@
+import type { Page } from '@playwright/test';
+import type { AppDriver } from '../support/app-driver';
+import { expect, test } from '../support/test';
+
+async function recordTake(app: AppDriver) {
+  await app.pressButton('Record');
+  await expect(app.getButton('Save to My Dubs')).toBeVisible();
+}
+
+async function waitForClip(app: AppDriver, page: Page) {
+  await expect(app.getButton('Pause')).toBeVisible({ timeout: 90_000 });
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+}
+
+/** Presses a button and waits until its sheet has slid in. */
+async function openSheet(app: AppDriver, page: Page, buttonName: string) {
+  await app.pressButton(buttonName);
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+}
+
+async function closeSheet(app: AppDriver, page: Page, buttonName = 'Cancel') {
+  await app.pressButton(buttonName);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test('result', async ({ app, page, saveScreenshot }) => {
+  await app.launchToCamera({ galleryPermission: 'denied' });
+  await recordTake(app);
+  await expect(page.getByText(/^\d\d%$/)).toBeVisible();
+  await saveScreenshot('result-composing');
+
+  await waitForClip(app, page);
+  const slider = page.getByRole('slider', { name: 'Sound timing' }).first();
+  const { width } = (await slider.boundingBox())!;
+  await slider.click({ position: { x: 12 + (width - 24) * 0.7, y: 22 } });
+  await expect(page.getByText('+200 ms')).toBeVisible();
+  await waitForClip(app, page);
+  await page.waitForTimeout(1500);
+  await saveScreenshot('result');
+
+  await openSheet(app, page, 'Look');
+  await page.getByRole('radio', { name: 'Retro' }).click();
+  await page.getByRole('slider', { name: 'Intensity' }).click();
+  await saveScreenshot('result-look');
+  await closeSheet(app, page, 'Done');
+
+  await openSheet(app, page, 'Close');
+  await saveScreenshot('result-keep');
+  await closeSheet(app, page);
+
+  await waitForClip(app, page);
+  await openSheet(app, page, 'Save to gallery');
+  await saveScreenshot('result-gallery-permission');
+  await closeSheet(app, page);
+
+  await app.setSwitch('composeFailure', '1');
+  await app.pressButton('Sound later');
+  await expect(app.getButton('Retry')).toBeVisible();
+  await saveScreenshot('result-rebuild-failed');
+
+  await openSheet(app, page, 'Discard');
+  await saveScreenshot('result-discard');
+  await closeSheet(app, page, 'Discard dub');
+  await page.getByRole('tab', { name: 'My Dubs' }).click();
+  await expect(page.getByText('Your first dub goes here')).toBeVisible();
+  await saveScreenshot('my-dubs-empty');
+});
+
+test('my dubs', async ({ app, page, saveScreenshot }) => {
+  test.slow();
+  async function recordWithLook(lookName: string) {
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await app.pressButton('Dub it');
+    await page.getByRole('radio', { name: lookName }).click();
+    await recordTake(app);
+  }
+
+  await app.launchToHome();
+  for (const lookName of ['Pop', 'Mono', 'Warm']) {
+    await recordWithLook(lookName);
+    await waitForClip(app, page);
+    await app.pressButton('Save to My Dubs');
+  }
+  await app.setSwitch('composeFailure', '1');
+  await recordWithLook('Cool');
+  await expect(app.getButton('Retry')).toBeVisible();
+  await saveScreenshot('result-failed');
+  await app.pressButton('Save to My Dubs');
+  await app.setSwitch('composeFailure', '0');
+  await recordWithLook('Vivid');
+  await app.pressButton('Save to My Dubs');
+  await expect(page.getByText('5 clips')).toBeVisible();
+  await saveScreenshot('my-dubs');
+
+  const tiles = page.getByRole('button', { name: /^The Last Slice/ });
+  await tiles.nth(1).click({ position: { x: 20, y: 20 } });
+  await expect(app.getButton('Adjust')).toBeVisible();
+  await saveScreenshot('dub-player-failed');
+  await app.pressButton('Close');
+
+  await tiles.nth(2).click();
+  await waitForClip(app, page);
+  await page.waitForTimeout(1500);
+  await saveScreenshot('dub-player');
+  await openSheet(app, page, 'Delete');
+  await saveScreenshot('dub-player-delete');
+  await closeSheet(app, page, 'Delete dub');
+  await expect(page.getByText('4 clips')).toBeVisible();
+});

@@ -1,0 +1,80 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import React, { useState } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { FilteredImage } from '../../looks/FilteredImage';
+import { getLookMatrix } from '../../looks/looks';
+import { useServices } from '../../services/services-context';
+import {
+  getCurrentOutputPath,
+  hasSameLook,
+  type Dub,
+  type DubLook,
+} from '../dub';
+import { useComposeError } from '../dub-hooks';
+import { ComposeProgress } from './ComposeProgress';
+import { LoopingVideo } from './LoopingVideo';
+
+interface ClipPlayerProps {
+  dub: Dub;
+  /** The look to show, as a still frame until the output has it. */
+  look?: DubLook;
+}
+
+/** The clip in any state, as large as its aspect ratio allows in the space that is left. */
+export function ClipPlayer({
+  dub,
+  look = dub,
+}: ClipPlayerProps): React.JSX.Element {
+  const { files } = useServices();
+  const [bounds, setBounds] = useState<LayoutRectangle>();
+  const hasFailed = useComposeError(dub) !== null;
+  const width = bounds
+    ? Math.min(bounds.width, bounds.height * dub.aspectRatio)
+    : 0;
+  const poster = dub.posterPath !== null && (
+    <FilteredImage
+      uri={files.getUri(dub.posterPath)}
+      colorMatrix={getLookMatrix(look.lookId, look.lookIntensity)}
+    />
+  );
+  return (
+    <View
+      className="flex-1 items-center justify-center"
+      onLayout={event => setBounds(event.nativeEvent.layout)}
+    >
+      <View
+        className="absolute overflow-hidden rounded-card bg-card"
+        style={{ width, height: width / dub.aspectRatio }}
+      >
+        {dub.outputPath ? (
+          <>
+            <LoopingVideo
+              key={dub.outputPath}
+              path={dub.outputPath}
+              durationMs={dub.durationMs}
+              poster={poster}
+              isCovered={!hasFailed && !hasSameLook(look, dub.outputEdits)}
+            />
+            {!hasFailed && !getCurrentOutputPath(dub) && (
+              <View className="pointer-events-none absolute inset-x-0 top-3 items-center">
+                <ComposeProgress dubId={dub.id} size="small" />
+              </View>
+            )}
+          </>
+        ) : (
+          <>
+            {poster}
+            <View className="flex-1 items-center justify-center bg-scrim/50">
+              {hasFailed ? (
+                <Icon icon={TriangleAlert} size={44} color="white" />
+              ) : (
+                <ComposeProgress dubId={dub.id} size="large" />
+              )}
+            </View>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useScrollToTop } from '@react-navigation/native';
+import React, { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { Text } from '../../components/Text';
+import { selectDubIds } from '../../dubs/dubs-slice';
+import { DubTile } from './components/DubTile';
+import { MyDubsEmptyState } from './components/MyDubsEmptyState';
+
+const COLUMN_COUNT = 3;
+const INITIAL_ROW_COUNT = 5;
+/** In screen heights; the default of 21 would hold about 200 decoded thumbnails. */
+const RENDER_WINDOW_SIZE = 7;
+
+function renderTile({ item }: ListRenderItemInfo<string>): React.JSX.Element {
+  return <DubTile dubId={item} />;
+}
+
+export function MyDubsScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const dubIds = useSelector(selectDubIds);
+  const listRef = useRef<FlatList<string>>(null);
+  useScrollToTop(listRef);
+  const countLabel = dubIds.length > 0 && (
+    <Text variant="detail" color="muted">
+      {t('myDubs.clipCount', { count: dubIds.length })}
+    </Text>
+  );
+  return (
+    <Screen safeEdges="top">
+      <TabHeader title={t('tabs.myDubs')} trailing={countLabel} />
+      <FlatList
+        ref={listRef}
+        data={dubIds}
+        keyExtractor={dubId => dubId}
+        renderItem={renderTile}
+        numColumns={COLUMN_COUNT}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={RENDER_WINDOW_SIZE}
+        ListEmptyComponent={MyDubsEmptyState}
+        contentContainerClassName="grow px-4 pb-4"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Video from 'lucide-react-native/icons/video';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { selectDailySound } from '../../../catalog/catalog-slice';
+import { EmptyState } from '../../../components/EmptyState';
+
+export function MyDubsEmptyState(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dailySound = useSelector(selectDailySound);
+  const action = dailySound
+    ? {
+        label: t('myDubs.dubTodaysSound'),
+        icon: Video,
+        onPress: () =>
+          navigation.navigate('Camera', {
+            soundRef: { type: 'library', id: dailySound.id },
+          }),
+      }
+    : undefined;
+  return (
+    <EmptyState
+      icon={Clapperboard}
+      gradient="funny"
+      title={t('myDubs.emptyTitle')}
+      message={t('myDubs.emptyMessage')}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+
+interface ToolRailProps {
+  isConfirmed: boolean;
+  canDiscard: boolean;
+  onLook(): void;
+  /** Absent when the dub cannot be retaken. */
+  onRetake?(): void;
+  onDiscard(): void;
+}
+
+export function ToolRail({
+  isConfirmed,
+  canDiscard,
+  onLook,
+  onRetake,
+  onDiscard,
+}: ToolRailProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      showsVerticalScrollIndicator={false}
+      alwaysBounceVertical={false}
+      contentContainerClassName="items-center gap-3"
+    >
+      <IconButton
+        icon={WandSparkles}
+        label={t('result.look')}
+        caption={t('result.look')}
+        onPress={onLook}
+      />
+      {onRetake && (
+        <IconButton
+          icon={RotateCcw}
+          label={t('result.retake')}
+          caption={t('result.retake')}
+          onPress={onRetake}
+        />
+      )}
+      <IconButton
+        icon={isConfirmed ? Undo : Trash}
+        label={t('result.discard')}
+        caption={t('result.discard')}
+        isDisabled={!canDiscard}
+        onPress={onDiscard}
+      />
+    </ScrollView>
+  );
+}
