@@ -1,6 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 import type { SwitchName, SwitchValue, SwitchValues } from '../../dev/switches';
 
+/** Covers a countdown, a take at 3× and a software encode on a slow machine. */
+const CLIP_TIMEOUT_MS = 120_000;
+
 /** The steps that tests, screenshot scenarios and benchmarks share. */
 export class AppDriver {
   constructor(
@@ -57,6 +60,27 @@ export class AppDriver {
 
   async pressButton(name: string): Promise<void> {
     await this.getButton(name).click();
+  }
+
+  async selectOption(name: string): Promise<void> {
+    await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  /** Records the whole sound from Camera, and waits until Result plays the clip. */
+  async recordDub(): Promise<void> {
+    await this.pressButton('Record');
+    await this.waitForClip();
+  }
+
+  async waitForClip(): Promise<void> {
+    await this.page.waitForFunction(
+      () =>
+        [...document.querySelectorAll('video')].some(
+          video => video.currentTime > 0,
+        ),
+      undefined,
+      { polling: 250, timeout: CLIP_TIMEOUT_MS },
+    );
   }
 
   /** Presses "Save to gallery" and returns the path of the downloaded file. */
