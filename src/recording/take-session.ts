@@ -107,7 +107,7 @@ export class TakeSession {
         ? null
         : {
             videoPath: this.videoPath,
-            captureLeadMs: Math.max(audioOriginMs - videoOriginMs, 0),
+            captureLeadMs: audioOriginMs - videoOriginMs,
             videoDurationMs,
           },
     );

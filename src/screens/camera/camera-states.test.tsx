@@ -41,7 +41,7 @@ describe('permission', () => {
     const { camera, device } = await launchWithCamera({ permission: 'denied' });
 
     camera.permission = 'granted';
-    act(() => device.setForeground(true));
+    await act(async () => device.setForeground(true));
     await advanceTime();
 
     expect(getRecordButton()).toBeEnabled();
@@ -91,12 +91,12 @@ describe('the sound', () => {
     const services = createFakeServices();
     services.network.routes['GET /media'] = () => Promise.reject(new Error());
     const { network } = await launchToHome(services);
-    act(() => network.setOnline(false));
+    await act(async () => network.setOnline(false));
     await press('Dub it');
     expect(screen.getByText('Connect to download this sound')).toBeVisible();
 
     network.routes['GET /media'] = () => new Response('audio');
-    act(() => network.setOnline(true));
+    await act(async () => network.setOnline(true));
     await advanceTime(100);
 
     expect(getRecordButton()).toBeEnabled();

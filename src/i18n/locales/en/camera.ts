@@ -18,7 +18,7 @@ export const camera = {
   downloading: 'Downloading the sound…',
   starting: 'Get ready…',
   finishing: 'Finishing…',
-  lowStorage: 'Under {{megabytes}} MB free. Your dub may not save.',
+  lowStorage: 'Under {{megabytes}} MB free. Dubs may not save.',
   tooShort: 'That was too short. Record for at least a second.',
   interrupted: 'Recording was interrupted. Tap Record to try again.',
   interruptedAndKept: 'Recording was interrupted. Here’s what you got.',
@@ -30,7 +30,8 @@ export const camera = {
   noCameraTitle: 'No camera available',
   noCameraMessage:
     'This camera didn’t open. Close other apps that use it, or try the other one.',
-  offlineMessage: 'Once it’s on your phone, you can dub it offline.',
+  offlineMessage:
+    'It only takes a moment. After that, you can dub it anywhere, even offline.',
   downloadFailedMessage: 'Something went wrong on our side. Try again.',
   playbackFailedTitle: 'This sound won’t play',
   playbackFailedMessage: 'Try again, or pick another sound.',

@@ -3,19 +3,36 @@ import { View } from 'react-native';
 import { Gradient } from '../../../components/Gradient';
 import { usePalette } from '../../../theme/theme';
 
-/** Darkens the camera image behind its parent, down to the screen's edge. */
-export function ControlsScrim(): React.JSX.Element {
+/** From 0.56 up, white text has a contrast of 4.5 over a white wall. */
+const OPACITY_BY_OFFSET = [
+  [0, 0],
+  [0.08, 0.05],
+  [0.24, 0.42],
+  [0.32, 0.56],
+  [1, 0.74],
+];
+
+interface ControlsScrimProps {
+  isTall: boolean;
+}
+
+/** Darkens the bottom of the camera image, behind the controls. */
+export function ControlsScrim({
+  isTall,
+}: ControlsScrimProps): React.JSX.Element {
   const color = usePalette().scrim;
   return (
-    <View className="pointer-events-none absolute inset-x-0 -bottom-16 -top-24">
+    <View
+      className={`pointer-events-none absolute inset-x-0 bottom-0 ${
+        isTall ? 'h-[330px]' : 'h-48 opacity-50'
+      }`}
+    >
       <Gradient
-        stops={[
-          { offset: 0, color, opacity: 0 },
-          { offset: 0.06, color, opacity: 0.08 },
-          { offset: 0.18, color, opacity: 0.46 },
-          { offset: 0.25, color, opacity: 0.57 },
-          { offset: 1, color, opacity: 0.78 },
-        ]}
+        stops={OPACITY_BY_OFFSET.map(([offset, opacity]) => ({
+          offset,
+          color,
+          opacity,
+        }))}
       />
     </View>
   );

@@ -19,7 +19,6 @@ import {
   settingsChanged,
 } from '../../../settings/settings-slice';
 import { useBackPress } from '../hooks/use-back-press';
-import { ControlsScrim } from './ControlsScrim';
 import { Pill } from './Pill';
 import { RecordButton } from './RecordButton';
 import { SpeedSelector } from './SpeedSelector';
@@ -47,8 +46,9 @@ export function SetupControls({
 
   return (
     <>
-      <View className="z-10 flex-1 flex-row items-center gap-2 px-4">
-        <View className="flex-1 items-start gap-2">
+      <ToolRail />
+      <View className="gap-2">
+        <View className="items-center px-4">
           {!isDownloaded && (
             <Pill
               role="status"
@@ -59,17 +59,13 @@ export function SetupControls({
           {isDownloaded && isStorageLow && (
             <Pill
               role="alert"
-              leading={<Icon icon={TriangleAlert} size={18} color="pro" />}
+              leading={<Icon icon={TriangleAlert} size={16} color="pro" />}
               label={t('camera.lowStorage', {
                 megabytes: LOW_STORAGE_MEGABYTES,
               })}
             />
           )}
         </View>
-        <ToolRail />
-      </View>
-      <View className="gap-2.5 pt-2">
-        <ControlsScrim />
         <SpeedSelector
           selectedSpeed={settings.speed}
           onSelect={speed => dispatch(settingsChanged({ speed }))}

@@ -23,18 +23,10 @@ export function SpeedSelector({
   const { t, i18n } = useTranslation();
   return (
     <View className="items-center gap-1.5 px-4">
-      <Text
-        variant="caption"
-        aria-live="polite"
-        maxFontSizeMultiplier={1.3}
-        className="text-center"
-      >
-        {t(`camera.speedHints.${getHintName(selectedSpeed)}`)}
-      </Text>
       <View
         role="radiogroup"
         aria-label={t('camera.speed')}
-        className="w-full max-w-[336px] flex-row rounded-full bg-scrim/50"
+        className="w-full max-w-[336px] flex-row rounded-full bg-scrim/60 px-0.5"
       >
         {SPEEDS.map(speed => {
           const isSelected = speed === selectedSpeed;
@@ -44,16 +36,18 @@ export function SpeedSelector({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onSelect(speed)}
-              className="h-11 min-w-11 grow p-1 active:opacity-70"
+              className="h-11 flex-1 px-0.5 py-1 active:opacity-70"
             >
               <View
-                className={`flex-1 items-center justify-center rounded-full px-1.5 ${
+                className={`flex-1 items-center justify-center rounded-full ${
                   isSelected ? 'bg-white' : 'bg-transparent'
                 }`}
               >
                 <Text
                   variant="label"
                   color={isSelected ? 'ink' : 'white'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                   maxFontSizeMultiplier={1.15}
                 >
                   {`${speed.toLocaleString(i18n.language)}×`}
@@ -63,6 +57,14 @@ export function SpeedSelector({
           );
         })}
       </View>
+      <Text
+        variant="footnote"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.3}
+        className="text-center"
+      >
+        {t(`camera.speedHints.${getHintName(selectedSpeed)}`)}
+      </Text>
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import React from 'react';
+import React, { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { Text } from '../../../components/Text';
 import type { TakeControls } from '../../../recording/use-take';
 import { useBackPress } from '../hooks/use-back-press';
@@ -23,6 +24,8 @@ export function TakeOverlay({
 }: TakeOverlayProps): React.JSX.Element {
   const { t } = useTranslation();
   useBackPress(stop);
+  // The previous take's notice would cover the reading line.
+  useEffect(() => Toast.hide(), []);
 
   if (state.phase === 'countdown') {
     return (

@@ -46,7 +46,7 @@ function ToolButton({
   );
 }
 
-/** A column at the screen's edge, or a row where the screen is short. */
+/** A column at the screen's edge, or one button at each edge where the screen is short. */
 export function ToolRail(): React.JSX.Element {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -58,7 +58,11 @@ export function ToolRail(): React.JSX.Element {
       ? t('camera.timerSeconds', { seconds: timerSeconds })
       : t('camera.timerOff');
   return (
-    <View className={`gap-2 ${isColumn ? 'flex-col' : 'flex-row'}`}>
+    <View
+      className={`flex-1 items-end gap-2 px-4 ${
+        isColumn ? 'flex-col justify-center' : 'flex-row justify-between'
+      }`}
+    >
       <ToolButton
         icon={SwitchCamera}
         label={flipLabel}

@@ -12,6 +12,7 @@ import { TeleprompterScrim } from '../../../teleprompter/TeleprompterScrim';
 import { useCameraTake, type RecordedTake } from '../hooks/use-camera-take';
 import { useKeepAwake } from '../hooks/use-keep-awake';
 import { CameraHeader } from './CameraHeader';
+import { ControlsScrim } from './ControlsScrim';
 import { NoCameraNotice } from './NoCameraNotice';
 import { SetupControls } from './SetupControls';
 import { SoundNotice } from './SoundNotice';
@@ -43,7 +44,10 @@ export function Viewfinder({
   if (isIdle && isCameraUnavailable) {
     return (
       <NoCameraNotice
-        onRetry={() => setIsCameraUnavailable(false)}
+        onRetry={() => {
+          playback.stop();
+          setIsCameraUnavailable(false);
+        }}
         onClose={onClose}
       />
     );
@@ -61,13 +65,16 @@ export function Viewfinder({
     <Screen
       isAlwaysDark
       backdrop={
-        <camera.Preview
-          position={cameraPosition}
-          frameRate={getCaptureFrameRate(speed)}
-          colorMatrix={colorMatrix}
-          onRecorderChange={take.setRecorder}
-          onUnavailable={() => setIsCameraUnavailable(true)}
-        />
+        <>
+          <camera.Preview
+            position={cameraPosition}
+            frameRate={getCaptureFrameRate(speed)}
+            colorMatrix={colorMatrix}
+            onRecorderChange={take.setRecorder}
+            onUnavailable={() => setIsCameraUnavailable(true)}
+          />
+          <ControlsScrim isTall={isIdle} />
+        </>
       }
     >
       {playback.player}
