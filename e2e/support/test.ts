@@ -22,15 +22,15 @@ export const test = base.extend<TestOptions & Fixtures>({
   defaultSwitches: [{}, { option: true }],
   screenshotSuffix: ['', { option: true }],
 
-  app: async ({ page, defaultSwitches }, use) => {
+  app: async ({ page, defaultSwitches }, provide) => {
     const app = new AppDriver(page, defaultSwitches);
     await app.featureSound(DEFAULT_SOUND_ID);
-    await use(app);
+    await provide(app);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
-  saveScreenshot: ({ page, screenshotSuffix }, use) =>
-    use(async name => {
+  saveScreenshot: ({ page, screenshotSuffix }, provide) =>
+    provide(async name => {
       await page.evaluate(() => document.fonts.ready);
       await page.screenshot({
         path: `out/screenshots/${name}${screenshotSuffix}.png`,
@@ -39,7 +39,7 @@ export const test = base.extend<TestOptions & Fixtures>({
     }),
 
   checkConsole: [
-    async ({ page }, use) => {
+    async ({ page }, provide) => {
       const problems: string[] = [];
       page.on('pageerror', error =>
         problems.push(error.stack ?? error.message),
@@ -49,7 +49,7 @@ export const test = base.extend<TestOptions & Fixtures>({
           problems.push(`${message.text()} (${message.location().url})`);
         }
       });
-      await use();
+      await provide();
       expect(problems, 'console errors and warnings').toEqual([]);
     },
     { auto: true },
