@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/test';
 
+const SHEET_SETTLE_MS = 600;
+
 async function recordTake(app: AppDriver) {
   await app.pressButton('Record');
   await expect(app.getButton('Save to My Dubs')).toBeVisible();
@@ -16,6 +18,7 @@ async function waitForClip(app: AppDriver, page: Page) {
 async function openSheet(app: AppDriver, page: Page, buttonName: string) {
   await app.pressButton(buttonName);
   await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+  await page.waitForTimeout(SHEET_SETTLE_MS);
 }
 
 async function closeSheet(app: AppDriver, page: Page, buttonName = 'Cancel') {
@@ -39,7 +42,7 @@ test('result', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('result');
 
   await openSheet(app, page, 'Look');
-  await page.getByRole('radio', { name: 'Retro' }).click();
+  await page.getByRole('radio', { name: 'Mono' }).click();
   await page.getByRole('slider', { name: 'Intensity' }).click();
   await saveScreenshot('result-look');
   await closeSheet(app, page, 'Done');
@@ -90,6 +93,7 @@ test('my dubs', async ({ app, page, saveScreenshot }) => {
   await recordWithLook('Vivid');
   await app.pressButton('Save to My Dubs');
   await expect(page.getByText('5 clips')).toBeVisible();
+  await expect(page.getByText(/^\d\d%$/)).toBeVisible();
   await saveScreenshot('my-dubs');
 
   const tiles = page.getByRole('button', { name: /^The Last Slice/ });

@@ -13,7 +13,12 @@ import { usePalette, useThemeScheme } from '../theme/theme';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { Text } from './Text';
 
-const CORNER_RADIUS = 28;
+const CORNER_RADII = {
+  borderTopLeftRadius: 28,
+  borderTopRightRadius: 28,
+  borderBottomLeftRadius: 0,
+  borderBottomRightRadius: 0,
+};
 /** The sheet follows only vertical drags, so a slider or a strip inside it keeps horizontal ones. */
 const DRAG_THRESHOLD: [number, number] = [-10, 10];
 
@@ -94,7 +99,7 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundStyle={{
         backgroundColor: palette.card,
-        borderRadius: CORNER_RADIUS,
+        ...CORNER_RADII,
       }}
       handleIndicatorStyle={{ backgroundColor: palette.muted }}
     >

@@ -4,6 +4,11 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import {
+  appBackgrounded,
+  appForegrounded,
+  relaunchRequested,
+} from '../lifecycle/lifecycle-slice';
 import type { MediaErrorCode } from '../services/media-engine';
 import {
   createDub,
@@ -26,6 +31,8 @@ const initialState = dubsAdapter.getInitialState({
   savedEditsById: {} as Record<string, DubEdits | undefined>,
   percentById: {} as Record<string, number | undefined>,
   errorCodeById: {} as Record<string, MediaErrorCode | undefined>,
+  /** A clip can finish in the background, and must not start playing there. */
+  isInForeground: true,
 });
 
 type DubsState = typeof initialState;
@@ -103,9 +110,17 @@ export const dubsSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(takeRecorded, (state, { payload }) => {
-      dubsAdapter.addOne(state, createDub(payload, payload.createdAt));
-    });
+    builder
+      .addCase(takeRecorded, (state, { payload }) => {
+        dubsAdapter.addOne(state, createDub(payload, payload.createdAt));
+      })
+      .addCase(appForegrounded, state => {
+        state.isInForeground = true;
+      })
+      .addCase(appBackgrounded, state => {
+        state.isInForeground = false;
+      })
+      .addCase(relaunchRequested, () => initialState);
   },
   selectors: {
     /** Newest first. */
@@ -124,6 +139,7 @@ export const dubsSlice = createSlice({
     selectComposeErrorCode: (state, dubId: string) =>
       state.errorCodeById[dubId],
     selectComposeErrorCodes: state => state.errorCodeById,
+    selectIsInForeground: state => state.isInForeground,
   },
 });
 
@@ -150,4 +166,5 @@ export const {
   selectComposePercent,
   selectComposeErrorCode,
   selectComposeErrorCodes,
+  selectIsInForeground,
 } = dubsSlice.selectors;

@@ -3,6 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import { relaunchRequested } from '../lifecycle/lifecycle-slice';
 
 export type ExportDestination = 'gallery' | 'share';
 
@@ -43,6 +44,9 @@ export const exportSlice = createSlice({
     permissionNoticeClosed(state) {
       state.isPermissionNoticeOpen = false;
     },
+  },
+  extraReducers: builder => {
+    builder.addCase(relaunchRequested, () => initialState);
   },
   selectors: {
     selectActiveExport: state => state.activeRequest,

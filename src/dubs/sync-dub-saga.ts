@@ -76,9 +76,7 @@ export function markInterrupted(dub: Dub): Dub {
 }
 
 function* composeDub(dub: Dub, storedDubs: StoredDubs): SagaGenerator<void> {
-  if (dub.status !== 'failed') {
-    yield* importSources(dub);
-  }
+  yield* importSources(dub);
   while (true) {
     yield* storeDub(dub.id, storedDubs);
     const currentDub = yield* select(selectDubById, dub.id);

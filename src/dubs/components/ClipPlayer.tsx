@@ -15,6 +15,9 @@ import { useComposeError } from '../dub-hooks';
 import { ComposeProgress } from './ComposeProgress';
 import { LoopingVideo } from './LoopingVideo';
 
+/** With less height to spare, the clip lines up with the controls at the top. */
+const MIN_CENTERING_SLACK = 64;
+
 interface ClipPlayerProps {
   dub: Dub;
   /** The look to show, as a still frame until the output has it. */
@@ -32,6 +35,9 @@ export function ClipPlayer({
   const width = bounds
     ? Math.min(bounds.width, bounds.height * dub.aspectRatio)
     : 0;
+  const height = width / dub.aspectRatio;
+  const slack = (bounds?.height ?? 0) - height;
+  const top = slack < MIN_CENTERING_SLACK ? 0 : slack / 2;
   const poster = dub.posterPath !== null && (
     <FilteredImage
       uri={files.getUri(dub.posterPath)}
@@ -40,12 +46,12 @@ export function ClipPlayer({
   );
   return (
     <View
-      className="flex-1 items-center justify-center"
+      className="flex-1 items-center"
       onLayout={event => setBounds(event.nativeEvent.layout)}
     >
       <View
         className="absolute overflow-hidden rounded-card bg-card"
-        style={{ width, height: width / dub.aspectRatio }}
+        style={{ top, width, height }}
       >
         {dub.outputPath ? (
           <>
@@ -65,12 +71,14 @@ export function ClipPlayer({
         ) : (
           <>
             {poster}
-            <View className="flex-1 items-center justify-center bg-scrim/50">
-              {hasFailed ? (
-                <Icon icon={TriangleAlert} size={44} color="white" />
-              ) : (
-                <ComposeProgress dubId={dub.id} size="large" />
-              )}
+            <View className="flex-1 items-center justify-center bg-scrim/40">
+              <View className="min-h-28 min-w-28 items-center justify-center rounded-3xl bg-scrim/70 p-3">
+                {hasFailed ? (
+                  <Icon icon={TriangleAlert} size={44} color="white" />
+                ) : (
+                  <ComposeProgress dubId={dub.id} size="large" />
+                )}
+              </View>
             </View>
           </>
         )}

@@ -10,7 +10,7 @@ const RING = { cx: 12, cy: 12, r: 10.5, fill: 'none', strokeWidth: 2.5 };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
 const SIZES = {
-  large: { ringSize: 56, variant: 'heading', className: 'gap-2' },
+  large: { ringSize: 48, variant: 'heading', className: 'gap-2' },
   regular: { ringSize: 28, variant: 'label', className: 'gap-1' },
   small: {
     ringSize: 16,

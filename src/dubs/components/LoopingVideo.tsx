@@ -9,8 +9,8 @@ import Animated, {
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useIsScreenActive } from '../../lifecycle/use-is-screen-active';
 import { useServices } from '../../services/services-context';
+import { useIsScreenActive } from '../use-is-screen-active';
 
 interface LoopingVideoProps {
   path: string;

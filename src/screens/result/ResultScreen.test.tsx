@@ -111,6 +111,17 @@ it('stops playback in the background', async () => {
   expect(getPlayingClips(services)).toEqual([]);
 });
 
+it('does not play a clip that is finished in the background', async () => {
+  const services = await launchToResult();
+  act(() => services.device.setForeground(false));
+
+  await waitForClip();
+
+  expect(services.VideoPlayer.getMountedPlayers()).toMatchObject([
+    { isPlaying: false },
+  ]);
+});
+
 it('pauses on a tap', async () => {
   const services = await launchToClip();
 
@@ -167,7 +178,7 @@ describe('a failed compose', () => {
     await press('Sound later');
     await waitForClip();
 
-    expect(screen.getByText('Your changes aren’t applied yet')).toBeVisible();
+    expect(screen.getByText('Changes not applied')).toBeVisible();
     expect(getPlayingClips(services)).toMatchObject([
       { audioTracks: [{ offsetMs: 0 }] },
     ]);

@@ -5,7 +5,7 @@ export const dubs = {
   aiBadge: 'AI',
   percent: '{{percent}}%',
   composing: 'Making your clip',
-  composeFailedTitle: 'This clip isn’t finished',
+  composeFailedTitle: 'Clip not finished',
   composeErrors: {
     failed: 'Your recording is safe. Try again.',
     cancelled: 'It was interrupted. Your recording is safe.',
@@ -14,7 +14,7 @@ export const dubs = {
     unreadable: 'The video can’t be read.',
     unsupported_codec: 'This phone doesn’t support the video’s format.',
   },
-  rebuildFailedTitle: 'Your changes aren’t applied yet',
+  rebuildFailedTitle: 'Changes not applied',
   playbackFailed: 'This clip won’t play',
   exportFailed: {
     gallery: 'The clip couldn’t be saved to your gallery. Try again.',

@@ -42,7 +42,9 @@ export const DubTile = React.memo(function DubTileContent({
         role="button"
         aria-label={t('myDubs.tileLabel', { title: dub.title, details })}
         onPress={() => navigation.navigate('DubPlayer', { dubId })}
-        className="aspect-[9/16] overflow-hidden rounded-2xl bg-ink active:opacity-70"
+        className={`aspect-[9/16] overflow-hidden rounded-2xl active:opacity-70 ${
+          isReady ? 'bg-control' : 'bg-muted'
+        }`}
       >
         {imagePath !== null && (
           <Image
@@ -51,12 +53,15 @@ export const DubTile = React.memo(function DubTileContent({
             className="absolute inset-0"
           />
         )}
-        <Gradient
-          stops={[
-            { offset: 0.45, color: scrim, opacity: isReady ? 0 : 0.7 },
-            { offset: 0.9, color: scrim, opacity: 0.85 },
-          ]}
-        />
+        {/* Overlaps the edges, which a fractional tile width would leave uncovered. */}
+        <View className="absolute -inset-px">
+          <Gradient
+            stops={[
+              { offset: 0.45, color: scrim, opacity: isReady ? 0 : 0.7 },
+              { offset: 0.9, color: scrim, opacity: 0.85 },
+            ]}
+          />
+        </View>
         <View className="flex-1 items-start p-2">
           {dub.aiMade && isReady && (
             <Badge label={t('dubs.aiBadge')} variant="overlay" />

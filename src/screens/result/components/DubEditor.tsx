@@ -70,7 +70,7 @@ export function DubEditor({
           />
         </View>
       </View>
-      <View className={`px-5 ${isCompact ? 'gap-2.5 pt-2.5' : 'gap-4 pt-4'}`}>
+      <View className={`px-5 ${isCompact ? 'gap-2.5 pt-2.5' : 'gap-6 pt-3'}`}>
         {errorCode ? (
           <ComposeFailureCard dub={dub} errorCode={errorCode} />
         ) : (
