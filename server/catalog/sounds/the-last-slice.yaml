@@ -20,14 +20,14 @@ script:
     key: D minor
     chords: [1, 6, 7]
   lines:
-    - text: Pizza night. | One slice left.
+    - text: Pizza night. | The last slice is gone.
       voice: trailer
       pauseMs: 250
-    - text: I will find the thief.
+    - text: I will find who did this.
       voice: trailer
       mood: dramatic
       pauseMs: 550
-    - text: Right after I finish chewing.
+    - text: Once I finish chewing.
       voice: trailer
       mood: excited
       stopsMusic: true

@@ -1,9 +1,11 @@
 import type { Pcm } from './pcm.js';
 import { runFfmpeg, type FfmpegJob, type FfmpegResult } from './run-ffmpeg.js';
 
+export const SILENCE_LUFS = -70;
+
 export interface MeasuredPcm {
   pcm: Pcm;
-  /** Integrated loudness (ITU-R BS.1770). Silence, and audio under 400 ms, measure -70. */
+  /** Integrated loudness (ITU-R BS.1770). Silence, and audio under 400 ms, measure SILENCE_LUFS. */
   loudnessLufs: number;
 }
 

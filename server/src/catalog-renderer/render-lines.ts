@@ -8,7 +8,7 @@ import { getStepMs, STEPS_PER_BAR } from './music/step-pattern.js';
 import type { SpokenLine } from './source-schema.js';
 import { createLineCues, speakLine } from './speak-line.js';
 
-const BED_LEVEL_DB = -9;
+const BED_LEVEL_DB = -12;
 /** The silence between the music's stop and the line that stops it. */
 const STOP_LEAD_MS = 250;
 const STOP_FADE_MS = 60;

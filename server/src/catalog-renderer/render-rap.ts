@@ -16,7 +16,7 @@ import type { RapLine } from './source-schema.js';
 import { createLineCues, describeWords, speakLine } from './speak-line.js';
 
 const INTRO_STEP_COUNT = STEPS_PER_BAR;
-const BEAT_LEVEL_DB = -1;
+const BEAT_LEVEL_DB = -2;
 /** Faster words are not intelligible. */
 const MAX_SPEED = 2;
 /** A word's first consonants are cut to this share of the time since the previous word's step. */

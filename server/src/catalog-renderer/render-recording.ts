@@ -3,7 +3,11 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { normalizeLoudness } from '../audio/master-audio.js';
 import { getDurationMs, mixPcm } from '../audio/pcm.js';
-import { decodeAudio, type MeasuredPcm } from '../audio/process-audio.js';
+import {
+  decodeAudio,
+  SILENCE_LUFS,
+  type MeasuredPcm,
+} from '../audio/process-audio.js';
 import { FfmpegError } from '../audio/run-ffmpeg.js';
 import { checkTranscript } from '../catalog/check-transcript.js';
 import type { CueWord, RenderedSound } from '../catalog/sound-schema.js';
@@ -11,8 +15,6 @@ import { MARGIN_MS } from '../speech/sequence-speech.js';
 import { FieldError } from './field-error.js';
 import { CATALOG_SAMPLE_RATE, type Mixdown } from './mixdown.js';
 import type { Recording } from './source-schema.js';
-
-const SILENCE_LUFS = -70;
 
 const timedTranscriptSchema = z
   .custom<RenderedSound>()

@@ -14,6 +14,8 @@ const WORDS_PER_MINUTE = 165;
 /** The rate for words that are synthesized only to list their phones. */
 const FASTEST_WORDS_PER_MINUTE = 440;
 const DEFAULT_PITCH_RANGE = 50;
+/** eSpeak drops the end of a clause that overflows its phoneme buffer. */
+const MAX_CLAUSE_PHONE_COUNT = 250;
 const IPA_VOWEL = /^[aeiouyæøœɐɑɒɔəɚɛɜɤɨɪɯʉʊʌʏᵻ]/;
 
 let espeakPromise: Promise<EspeakWorker> | undefined;
@@ -33,18 +35,39 @@ export const speakWithEspeak: SpeechEngine = async (words, voice, language) => {
   espeak.set_range(
     Math.min(99, Math.round(DEFAULT_PITCH_RANGE * voice.intonation)),
   );
-  espeak.set_rate(Math.round(WORDS_PER_MINUTE * voice.speed));
-  const { chunks, phones } = synthesizeText(espeak, words.join(' '));
 
   espeak.set_rate(FASTEST_WORDS_PER_MINUTE);
+  const phoneNamesByWord = words.map(word =>
+    synthesizeText(espeak, word).phones.map(phone => phone.name),
+  );
+
+  espeak.set_rate(Math.round(WORDS_PER_MINUTE * voice.speed));
+  const { chunks, phones } = synthesizeText(
+    espeak,
+    joinWords(words, phoneNamesByWord),
+  );
   return {
     pcm: createPcmFromInt16(chunks, espeak.get_samplerate()),
     phones,
-    phoneNamesByWord: words.map(word =>
-      synthesizeText(espeak, word).phones.map(phone => phone.name),
-    ),
+    phoneNamesByWord,
   };
 };
+
+/** Joins `words`, with a comma wherever a clause would exceed MAX_CLAUSE_PHONE_COUNT. */
+function joinWords(words: string[], phoneNamesByWord: string[][]): string {
+  let text = '';
+  let clausePhoneCount = 0;
+  words.forEach((word, index) => {
+    const phoneCount = phoneNamesByWord[index]!.length;
+    if (clausePhoneCount + phoneCount > MAX_CLAUSE_PHONE_COUNT) {
+      text += ',';
+      clausePhoneCount = 0;
+    }
+    text += ` ${word}`;
+    clausePhoneCount = /[.,!?]$/.test(word) ? 0 : clausePhoneCount + phoneCount;
+  });
+  return text;
+}
 
 function synthesizeText(
   espeak: EspeakWorker,

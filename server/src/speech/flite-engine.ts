@@ -12,7 +12,7 @@ const SAMPLE_RATE = 16000;
 const WAV_HEADER_BYTE_COUNT = 44;
 const PAUSE_NAME = 'pau';
 /** The standard deviation of pitch, relative to its mean, at an intonation of 1. */
-const PITCH_DEVIATION_RATIO = 0.1;
+const PITCH_DEVIATION_RATIO = 0.18;
 
 /** Speaks English with CMU Flite. */
 export const speakWithFlite: SpeechEngine = async (words, voice) => {

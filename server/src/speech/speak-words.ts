@@ -5,7 +5,7 @@ import {
   type Pcm,
   type PlacedPcm,
 } from '../audio/pcm.js';
-import { filterPcm } from '../audio/process-audio.js';
+import { filterPcm, SILENCE_LUFS } from '../audio/process-audio.js';
 import { alignWords, type WordTiming } from './align-words.js';
 import { speakWithEspeak } from './espeak-engine.js';
 import { speakWithFlite } from './flite-engine.js';
@@ -41,9 +41,6 @@ export async function speakWords(
     ...voice,
     speed: voice.speed / voice.formantRatio,
   });
-  if (speech.words.every(word => word.endMs === word.startMs)) {
-    return null;
-  }
   const shiftedSampleRate = Math.round(
     speech.pcm.sampleRate * voice.formantRatio,
   );
@@ -52,6 +49,9 @@ export async function speakWords(
     ['highpass=f=70', ...voice.filters],
     sampleRate,
   );
+  if (filtered.loudnessLufs <= SILENCE_LUFS) {
+    return null;
+  }
   const timeScale = speech.pcm.sampleRate / shiftedSampleRate;
   return {
     pcm: normalizeLoudness(filtered),

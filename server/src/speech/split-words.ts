@@ -10,6 +10,9 @@ export interface TextWord {
   language: Language;
 }
 
+/** A bracket or quotation mark that belongs to the next word. */
+const OPENING_MARK = /^[\p{Ps}«¿¡]/u;
+
 /**
  * Splits `text` into words that can be spoken and whose texts concatenate to
  * `text`. Returns no words if there is nothing to say.
@@ -31,7 +34,11 @@ export async function splitWords(
           language: run.language,
         });
         leadingText = '';
-      } else if (previousWord) {
+      } else if (
+        previousWord &&
+        !leadingText &&
+        !OPENING_MARK.test(token.text)
+      ) {
         previousWord.text += token.text;
         previousWord.spokenText = toSpokenText(
           `${previousWord.spokenText} ${spokenText}`,
@@ -41,6 +48,10 @@ export async function splitWords(
         leadingText += token.text;
       }
     }
+  }
+  const lastWord = words.at(-1);
+  if (lastWord) {
+    lastWord.text += leadingText;
   }
   return words;
 }
@@ -57,6 +68,6 @@ async function splitRun({ text, language }: ScriptRun): Promise<WordReading[]> {
 function getSpokenText({ reading }: WordReading, language: Language): string {
   // A line break is a pause, like a comma.
   const spokenText = toSpokenText(reading.replace(/[\r\n]+/g, ', '), language);
-  // eSpeak says "Chinese letter" for a kanji that the dictionary has no reading for.
-  return spokenText.replace(/\p{sc=Han}/gu, '');
+  // eSpeak would name, in English, a kanji without a reading and a length mark without a vowel.
+  return spokenText.replace(/\p{sc=Han}/gu, '').replace(/(?<![ぁ-ヺ])ー+/g, '');
 }

@@ -7,6 +7,8 @@ const PUNCTUATION_EQUIVALENTS: [RegExp, string][] = [
   [/[、،؛—–]/g, ', '],
   [/[。।॥]/g, '. '],
   [/؟/g, '?'],
+  // eSpeak decodes entities, such as `&lt;`.
+  [/&/g, ' & '],
   [/([!?.,])[!?.,]+/g, '$1 '],
 ];
 /** The code points of zero in Arabic, Persian and Devanagari digits. */

@@ -21,6 +21,9 @@ interface VoiceMood extends Delivery {
 const WHISPER_FILTER =
   "afftfilt=real='hypot(re,im)*cos(random(0)*2*PI)':imag='hypot(re,im)*sin(random(1)*2*PI)':win_size=128:overlap=0.5";
 
+/** `afade` mutes the first 5 ms, where `vibrato` outputs its uninitialized delay buffer. */
+const VIBRATO_FILTERS = ['vibrato=f=5.5:d=0.6', 'afade=st=0.006:d=0.004'];
+
 const VOICE_MOODS: Record<VoiceMoodId, VoiceMood> = {
   neutral: {
     speed: 1,
@@ -55,7 +58,7 @@ const VOICE_MOODS: Record<VoiceMoodId, VoiceMood> = {
     pitchRatio: 1.1,
     intonation: 1.9,
     formantRatio: 1.03,
-    filters: ['vibrato=f=5.5:d=0.9'],
+    filters: VIBRATO_FILTERS,
   },
   excited: {
     speed: 1.14,
@@ -69,7 +72,7 @@ const VOICE_MOODS: Record<VoiceMoodId, VoiceMood> = {
     pitchRatio: 1.07,
     intonation: 1.2,
     formantRatio: 0.97,
-    filters: ['equalizer=f=2200:g=7', 'volume=4', 'asoftclip=type=tanh'],
+    filters: ['equalizer=f=2200:g=6', 'volume=2', 'asoftclip=type=tanh'],
   },
   sad: {
     speed: 0.8,

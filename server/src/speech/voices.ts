@@ -36,7 +36,7 @@ export interface Voice extends Delivery {
 export const VOICES: Record<VoiceId, Voice> = {
   trailer: {
     flite: { name: 'rms', pitchHz: 100 },
-    espeak: { variant: 'm3', pitch: 36 },
+    espeak: { variant: 'm3', pitch: 44 },
     speed: 0.92,
     intonation: 0.8,
     formantRatio: 0.87,
@@ -59,16 +59,16 @@ export const VOICES: Record<VoiceId, Voice> = {
     filters: [],
   },
   villain: {
-    flite: { name: 'awb', pitchHz: 112 },
+    flite: { name: 'awb', pitchHz: 106 },
     espeak: { variant: 'm1', pitch: 58 },
-    speed: 0.84,
+    speed: 0.78,
     intonation: 1.4,
-    formantRatio: 0.84,
-    filters: ['treble=gain=4', 'tremolo=f=32:d=0.35'],
+    formantRatio: 0.88,
+    filters: ['treble=gain=4', 'tremolo=f=32:d=0.25'],
   },
   narrator: {
     flite: { name: 'rms', pitchHz: 100 },
-    espeak: { variant: 'm3', pitch: 52 },
+    espeak: { variant: 'm3', pitch: 56 },
     speed: 1.02,
     intonation: 1,
     formantRatio: 1.02,
@@ -99,11 +99,11 @@ export const VOICES: Record<VoiceId, Voice> = {
     filters: ['highpass=f=250', 'equalizer=f=1600:g=6'],
   },
   tiny: {
-    flite: { name: 'slt', pitchHz: 235 },
+    flite: { name: 'slt', pitchHz: 245 },
     espeak: { variant: 'f3', pitch: 62 },
     speed: 1.05,
     intonation: 1.3,
-    formantRatio: 1.36,
+    formantRatio: 1.27,
     filters: [],
   },
   anchor: {

@@ -29,6 +29,7 @@ interface Bar {
 
 type DrumPatterns = MusicStyle['drums'];
 
+const VOLUME_CONTROLLER = 7;
 const LOWEST_BASS_NOTE = 36;
 const LOWEST_HARMONY_NOTE = 55;
 const LOWEST_LEAD_TONIC = 64;
@@ -57,6 +58,8 @@ export function arrangeMusic(music: Music, form: MusicForm): Midi {
   const drumTrack = midi.addTrack();
   drumTrack.channel = DRUM_CHANNEL;
   drumTrack.instrument.number = KIT_PROGRAMS[music.kit];
+  // The other channels keep the default volume, which is 4 dB lower.
+  drumTrack.addCC({ number: VOLUME_CONTROLLER, value: 1, time: 0 });
   for (const bar of bars) {
     addDrumBar(drumTrack, music, bar, getDrumPatterns(music, form, bar));
   }
