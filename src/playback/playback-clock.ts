@@ -1,19 +1,14 @@
-import {
-  getCandidateOriginMs,
-  getEarliestOriginMs,
-  type ProgressSample,
-} from './progress-sample';
+import { getCandidateOriginMs, type ProgressSample } from './progress-sample';
+import { StallDetector } from './stall-detector';
 
 /** The longest interval between two advancing events of uninterrupted playback. */
 export const PROGRESS_TIMEOUT_MS = 150;
 
 const ORIGIN_WINDOW_MS = 1000;
+/** The assumed range of an event's delivery delay. */
+const DELAY_RANGE_MS = 40;
 /** Events from before a seek can still arrive for this long after it. */
 const STALE_EVENT_WINDOW_MS = 500;
-/** ExoPlayer's positions are biased until the audio output reports timestamps. */
-const WARM_UP_MS = 750;
-const STALL_THRESHOLD_MS = 80;
-const STALL_SAMPLE_COUNT = 8;
 const COMPOSE_ORIGIN_PERCENTILE = 0.1;
 
 /** The sound was at `positionMs` at `timeMs`, and advances at `rate`. */
@@ -28,35 +23,37 @@ export class PlaybackClock {
   private readonly rate: number;
   private readonly start: ProgressSample;
   private readonly samples: ProgressSample[] = [];
+  private readonly stallDetector: StallDetector;
   private recentSamples: ProgressSample[] = [];
 
   constructor(rate: number, startPositionMs: number, startTimeMs: number) {
     this.rate = rate;
     this.start = { positionMs: startPositionMs, arrivalMs: startTimeMs };
-  }
-
-  getReportedPositionMs(): number {
-    return (this.samples.at(-1) ?? this.start).positionMs;
+    this.stallDetector = new StallDetector(rate);
   }
 
   /** Returns the updated estimate, or null when `sample` does not advance playback. */
   addSample(sample: ProgressSample): ClockAnchor | null {
+    const previousSample = this.samples.at(-1) ?? this.start;
     if (
-      sample.positionMs <= this.getReportedPositionMs() ||
+      sample.positionMs <= previousSample.positionMs ||
       this.isFromBeforeSeek(sample)
     ) {
       return null;
     }
     const { arrivalMs } = sample;
-    const intervalMs =
-      arrivalMs - (this.samples.at(-1) ?? this.start).arrivalMs;
+    const intervalMs = arrivalMs - previousSample.arrivalMs;
     // The origin from before a gap in the events would outlive a stall.
     const windowMs = intervalMs > PROGRESS_TIMEOUT_MS ? 0 : ORIGIN_WINDOW_MS;
     this.samples.push(sample);
+    this.stallDetector.addSample(sample);
     this.recentSamples = [...this.recentSamples, sample].filter(
       recentSample => arrivalMs - recentSample.arrivalMs <= windowMs,
     );
-    const originMs = getEarliestOriginMs(this.recentSamples, this.rate);
+    // The expected value of the lowest delay, which matters while there are few samples.
+    const lowestDelayMs = DELAY_RANGE_MS / (this.recentSamples.length + 1);
+    const originMs =
+      Math.min(...this.getOriginsMs(this.recentSamples)) - lowestDelayMs;
     return {
       positionMs: (arrivalMs - originMs) * this.rate,
       timeMs: arrivalMs,
@@ -64,25 +61,30 @@ export class PlaybackClock {
     };
   }
 
-  /**
-   * Whether the sound has fallen behind the wall clock. Events that a busy
-   * JavaScript thread delivers late do not count: the origin returns after them.
-   */
   hasStalled(): boolean {
-    return this.findStallIndex() !== null;
+    return this.stallDetector.stallTimeMs !== null;
   }
 
-  /** Returns when position 0 was heard, up to the first stall; null without samples. */
+  /**
+   * Returns when position 0 was heard, or null without samples. It uses the second half
+   * of the samples before any stall, because the early ones can be biased.
+   */
   getAudioOriginMs(): number | null {
-    const samples = this.samples.slice(0, this.findStallIndex() ?? undefined);
-    const originsMs = samples
-      .slice(Math.floor(samples.length / 2))
-      .map(sample => getCandidateOriginMs(sample, this.rate))
-      .sort((first, second) => first - second);
+    const stallTimeMs = this.stallDetector.stallTimeMs ?? Infinity;
+    const samples = this.samples.filter(
+      ({ arrivalMs }) => arrivalMs < stallTimeMs,
+    );
+    const originsMs = this.getOriginsMs(
+      samples.slice(Math.floor(samples.length / 2)),
+    ).sort((first, second) => first - second);
     return (
       originsMs[Math.floor(originsMs.length * COMPOSE_ORIGIN_PERCENTILE)] ??
       null
     );
+  }
+
+  private getOriginsMs(samples: ProgressSample[]): number[] {
+    return samples.map(sample => getCandidateOriginMs(sample, this.rate));
   }
 
   private isFromBeforeSeek(sample: ProgressSample): boolean {
@@ -91,28 +93,5 @@ export class PlaybackClock {
       getCandidateOriginMs(sample, this.rate) <
         getCandidateOriginMs(this.start, this.rate) - PROGRESS_TIMEOUT_MS
     );
-  }
-
-  /** Returns the index of the first of a series of samples that all lag the earlier ones. */
-  private findStallIndex(): number | null {
-    let earliestOriginMs = Infinity;
-    let lateSamples: ProgressSample[] = [];
-    for (const [index, sample] of this.samples.entries()) {
-      if (sample.arrivalMs - this.samples[0].arrivalMs < WARM_UP_MS) {
-        continue;
-      }
-      const originMs = getCandidateOriginMs(sample, this.rate);
-      earliestOriginMs = Math.min(earliestOriginMs, originMs);
-      const isLate = originMs - earliestOriginMs > STALL_THRESHOLD_MS;
-      lateSamples = isLate ? [...lateSamples, sample] : [];
-      // Queued events arrive in one burst, so the series must also span wall time.
-      if (
-        lateSamples.length >= STALL_SAMPLE_COUNT &&
-        sample.arrivalMs - lateSamples[0].arrivalMs > 2 * PROGRESS_TIMEOUT_MS
-      ) {
-        return index + 1 - lateSamples.length;
-      }
-    }
-    return null;
   }
 }

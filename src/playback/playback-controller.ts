@@ -1,8 +1,10 @@
 import { PlaybackClock } from './playback-clock';
 import type { DisplayedPosition } from './use-displayed-position';
 
-/** Playback that reports no progress for this long has stalled. */
-const STALL_TIMEOUT_MS = 2000;
+// Playback has stalled after this many timer ticks without progress. A single timeout
+// would also expire while the JavaScript thread is blocked, ahead of the queued events.
+const STALL_TICK_MS = 500;
+const STALL_TICK_COUNT = 4;
 
 export interface PlaybackListeners {
   /** The sound played to its end, and is rewound. */
@@ -27,11 +29,11 @@ const INITIAL_STATE: PlaybackState = {
   seekRequest: null,
 };
 
-/** The controller that played last; starting another one interrupts it. */
-let activeController: PlaybackController | null = null;
-
 /** The state of one audio file's playback at one rate. Every method is bound. */
 export class PlaybackController {
+  /** The controller that played last; starting another one interrupts it. */
+  private static active: PlaybackController | null = null;
+
   listeners: PlaybackListeners = {};
   private readonly rate: number;
   private readonly display: DisplayedPosition;
@@ -40,7 +42,7 @@ export class PlaybackController {
   private clock: PlaybackClock | null = null;
   private resumePositionMs = 0;
   private hasReportedStall = false;
-  private stallTimer?: ReturnType<typeof setTimeout>;
+  private stallTimer?: ReturnType<typeof setInterval>;
 
   constructor(rate: number, display: DisplayedPosition) {
     this.rate = rate;
@@ -58,8 +60,8 @@ export class PlaybackController {
     if (this.state.mode === 'playing') {
       return;
     }
-    activeController?.interrupt();
-    activeController = this;
+    PlaybackController.active?.interrupt();
+    PlaybackController.active = this;
     this.startClock();
     this.updateState({ mode: 'playing' });
   };
@@ -100,6 +102,13 @@ export class PlaybackController {
   getAudioOriginMs = (): number | null =>
     this.clock?.getAudioOriginMs() ?? null;
 
+  handleBlur = (): void => {
+    this.interrupt();
+    if (this.state.mode === 'paused') {
+      this.stop();
+    }
+  };
+
   handleLoad = (): void => this.updateState({ isLoaded: true });
 
   handleProgress = (positionMs: number): void => {
@@ -114,7 +123,7 @@ export class PlaybackController {
       this.resumePositionMs = positionMs;
       this.display.followAnchor(anchor);
       this.restartStallTimer();
-      if (!this.hasReportedStall && this.clock.hasStalled()) {
+      if (this.clock.hasStalled()) {
         this.reportStall();
       }
     }
@@ -155,13 +164,19 @@ export class PlaybackController {
   }
 
   private freezeDisplay(positionMs?: number): void {
-    clearTimeout(this.stallTimer);
+    clearInterval(this.stallTimer);
     this.display.freeze(positionMs);
   }
 
   private restartStallTimer(): void {
-    clearTimeout(this.stallTimer);
-    this.stallTimer = setTimeout(() => this.reportStall(), STALL_TIMEOUT_MS);
+    clearInterval(this.stallTimer);
+    let tickCount = 0;
+    this.stallTimer = setInterval(() => {
+      tickCount += 1;
+      if (tickCount === STALL_TICK_COUNT) {
+        this.reportStall();
+      }
+    }, STALL_TICK_MS);
   }
 
   private reportStall(): void {

@@ -15,10 +15,3 @@ export function getCandidateOriginMs(
 ): number {
   return sample.arrivalMs - sample.positionMs / rate;
 }
-
-export function getEarliestOriginMs(
-  samples: ProgressSample[],
-  rate: number,
-): number {
-  return Math.min(...samples.map(sample => getCandidateOriginMs(sample, rate)));
-}

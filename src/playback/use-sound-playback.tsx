@@ -94,15 +94,7 @@ export function useSoundPlayback({
       }),
     [controller, device],
   );
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        controller.interrupt();
-        controller.stop();
-      },
-      [controller],
-    ),
-  );
+  useFocusEffect(useCallback(() => controller.handleBlur, [controller]));
 
   const loadedStatus = mode === 'stopped' ? 'ready' : mode;
   return {

@@ -77,13 +77,11 @@ export function useSoundPreview(): SoundPreview {
     if (getAudioCachePath(sound) !== currentPath) {
       return 'idle';
     }
-    if (request) {
-      return 'loading';
+    if (audioStatus !== 'ready') {
+      return request ? 'loading' : 'idle';
     }
     const { status } = playback;
-    return audioStatus !== 'ready' || status === 'ready' || status === 'failed'
-      ? 'idle'
-      : status;
+    return status === 'ready' || status === 'failed' ? 'idle' : status;
   }
 
   function requestPlayback(sound: Sound, startPositionMs?: number): void {
