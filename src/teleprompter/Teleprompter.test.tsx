@@ -73,14 +73,14 @@ const getRowOpacity = word =>
 it('fills a word from the left over its own duration', async () => {
   const { moveTo } = await mountTeleprompter([createCue('Pizza', 1000, 2000)]);
   await moveTo(1750);
-  // A quarter of the word and its margins, 72.8 wide, is still clipped.
-  expect(getClipOffset('Pizza')).toBeCloseTo(-18.2);
+  // A quarter of the word and its margins, 76 wide, is still clipped.
+  expect(getClipOffset('Pizza')).toBeCloseTo(-19);
 });
 
 it('fills an Arabic cue from the right in the English interface', async () => {
   const { moveTo } = await mountTeleprompter([createCue('شبعت', 1000, 2000)]);
   await moveTo(1750);
-  expect(getClipOffset('شبعت')).toBeCloseTo(18.2);
+  expect(getClipOffset('شبعت')).toBeCloseTo(19);
 });
 
 it('puts the first word of an Arabic cue on the right in the English interface', async () => {
@@ -99,6 +99,12 @@ it('dims the previous line when the next one arrives', async () => {
   ]);
   await moveTo(2500, 2000);
   expect(['One', 'Two', 'Three'].map(getRowOpacity)).toEqual([0.38, 1, 0.72]);
+});
+
+it('enlarges the words for large text, up to 1.25 times', async () => {
+  // React Native's Jest preset sets the system's font scale to 2.
+  await mountTeleprompter([createCue('Pizza')]);
+  expect(getStyle(getFilledWord('Pizza')).fontSize).toBe(40);
 });
 
 it('marks a duet’s second speaker with a badge and a color', async () => {
