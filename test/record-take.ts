@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeServices, type FakeServices } from './fakes/fake-services';
+import { createFakeServices } from './fakes/fake-services';
 import { advanceTime, launchToHome, press } from './launch-app';
 
 const POLL_INTERVAL_MS = 100;
 const TAKE_TIMEOUT_MS = 60_000;
-/** Longer than the fake media engine takes to compose a clip. */
-export const COMPOSE_MS = 2000;
 
 /** Launches a fresh install and opens Camera on the sound of the day. */
 export async function launchToCamera(services = createFakeServices()) {
@@ -36,14 +34,4 @@ export async function launchToResult(services = createFakeServices()) {
   await launchToCamera(services);
   await recordTake();
   return services;
-}
-
-/** Waits for Result to play a clip, and returns how that clip was made. */
-export async function getPlayingClip({
-  VideoPlayer,
-  mediaEngine,
-}: FakeServices) {
-  await advanceTime(COMPOSE_MS);
-  const [path] = VideoPlayer.getPlayingPaths();
-  return mediaEngine.readClip(path);
 }

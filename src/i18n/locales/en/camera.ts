@@ -18,7 +18,7 @@ export const camera = {
   downloading: 'Downloading the sound…',
   starting: 'Get ready…',
   finishing: 'Finishing…',
-  lowStorage: 'Under {{megabytes}} MB free. Dubs may not save.',
+  lowStorage: 'Storage is low: under {{megabytes}} MB free',
   tooShort: 'That was too short. Record for at least a second.',
   interrupted: 'Recording was interrupted. Tap Record to try again.',
   interruptedAndKept: 'Recording was interrupted. Here’s what you got.',

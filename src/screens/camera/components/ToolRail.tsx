@@ -59,7 +59,7 @@ export function ToolRail(): React.JSX.Element {
       : t('camera.timerOff');
   return (
     <View
-      className={`flex-1 items-end gap-2 px-4 ${
+      className={`flex-1 items-end gap-2 px-4 pb-2 ${
         isColumn ? 'flex-col justify-center' : 'flex-row justify-between'
       }`}
     >

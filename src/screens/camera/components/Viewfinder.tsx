@@ -73,7 +73,7 @@ export function Viewfinder({
             onRecorderChange={take.setRecorder}
             onUnavailable={() => setIsCameraUnavailable(true)}
           />
-          <ControlsScrim isTall={isIdle} />
+          <ControlsScrim isTakeActive={!isIdle} />
         </>
       }
     >
@@ -83,7 +83,7 @@ export function Viewfinder({
         {isIdle && playback.status !== 'playing' && (
           <CameraHeader sound={sound} onClose={onClose} />
         )}
-        <View className="pointer-events-none px-5 pt-4">
+        <View className="pointer-events-none px-5 pt-6">
           <View className="absolute inset-x-0 -top-24 bottom-0">
             <TeleprompterScrim />
           </View>
