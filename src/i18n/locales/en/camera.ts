@@ -20,7 +20,7 @@ export const camera = {
   finishing: 'Finishing…',
   lowStorage: 'Storage is low: under {{megabytes}} MB free',
   tooShort: 'That was too short. Record for at least a second.',
-  interrupted: 'Recording was interrupted. Tap Record to try again.',
+  interrupted: 'Recording was interrupted. Try again.',
   interruptedAndKept: 'Recording was interrupted. Here’s what you got.',
   captureFailed: 'That take couldn’t be recorded. Try again.',
   permissionTitle: 'Let Lipcue see you',
