@@ -3,6 +3,7 @@ import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/test';
 
 const SHEET_SETTLE_MS = 600;
+const THUMB_SIZE = 24;
 
 async function recordTake(app: AppDriver) {
   await app.pressButton('Record');
@@ -26,6 +27,20 @@ async function closeSheet(app: AppDriver, page: Page, buttonName = 'Cancel') {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
+/** Drags from the middle of a slider to `fraction` of its track. */
+async function dragSlider(page: Page, name: string, fraction: number) {
+  const slider = page.getByRole('slider', { name });
+  const { x, y, width, height } = (await slider.boundingBox())!;
+  await slider.hover();
+  await page.mouse.down();
+  await page.mouse.move(
+    x + THUMB_SIZE / 2 + (width - THUMB_SIZE) * fraction,
+    y + height / 2,
+    { steps: 12 },
+  );
+  await page.mouse.up();
+}
+
 test('result', async ({ app, page, saveScreenshot }) => {
   await app.launchToCamera({ galleryPermission: 'denied' });
   await recordTake(app);
@@ -33,17 +48,16 @@ test('result', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('result-composing');
 
   await waitForClip(app, page);
-  const slider = page.getByRole('slider', { name: 'Sound timing' }).first();
-  const { width } = (await slider.boundingBox())!;
-  await slider.click({ position: { x: 12 + (width - 24) * 0.7, y: 22 } });
+  await dragSlider(page, 'Sound timing', 0.7);
   await expect(page.getByText('+200 ms')).toBeVisible();
   await waitForClip(app, page);
   await page.waitForTimeout(1500);
   await saveScreenshot('result');
 
   await openSheet(app, page, 'Look');
-  await page.getByRole('radio', { name: 'Mono' }).click();
-  await page.getByRole('slider', { name: 'Intensity' }).click();
+  await page.getByRole('radio', { name: 'Warm' }).click();
+  await dragSlider(page, 'Intensity', 0.7);
+  await expect(page.getByText('70', { exact: true })).toBeVisible();
   await saveScreenshot('result-look');
   await closeSheet(app, page, 'Done');
 

@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import React from 'react';
+import React, { useState } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '../theme/theme';
 
@@ -37,6 +37,8 @@ export function Slider({
   onRelease,
 }: SliderProps): React.JSX.Element {
   const palette = usePalette();
+  // The library moves its own thumb during a drag; echoing late values back would fight it.
+  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
   const range = maximum - minimum;
   const fillStyle = {
     start: `${(100 * (Math.min(value, 0) - minimum)) / range}%`,
@@ -83,9 +85,13 @@ export function Slider({
           disabled={isDisabled}
           step={1}
           maximumValue={range / step}
-          value={(value - minimum) / step}
+          value={((dragStartValue ?? value) - minimum) / step}
+          onSlidingStart={() => setDragStartValue(value)}
           onValueChange={stepIndex => onDrag(getValue(stepIndex))}
-          onSlidingComplete={stepIndex => onRelease(getValue(stepIndex))}
+          onSlidingComplete={stepIndex => {
+            setDragStartValue(null);
+            onRelease(getValue(stepIndex));
+          }}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor={palette.foreground}

@@ -18,7 +18,7 @@ export function DubPlayerScreen({
     <DubScreen dubId={route.params.dubId}>
       {dub => (
         <>
-          <View className="flex-row items-center gap-3 px-5 pb-3">
+          <View className="flex-row items-center gap-3 px-5 pb-3 pt-1.5">
             <IconButton
               icon={X}
               label={t('common.close')}

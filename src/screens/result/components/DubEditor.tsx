@@ -51,7 +51,7 @@ export function DubEditor({
 
   return (
     <>
-      <View className="flex-1 flex-row">
+      <View className="flex-1 flex-row pt-1.5">
         <View className={`items-center ${railClassName}`}>
           <IconButton
             icon={X}
