@@ -101,6 +101,16 @@ it('dims the previous line when the next one arrives', async () => {
   expect(['One', 'Two', 'Three'].map(getRowOpacity)).toEqual([0.38, 1, 0.72]);
 });
 
+it('returns to the first line at once when the sound is rewound', async () => {
+  const { moveTo } = await mountTeleprompter([
+    createCue('One'),
+    createCue('Two', 3000, 4000),
+  ]);
+  await moveTo(3500);
+  await moveTo(0, 20);
+  expect(getRowOpacity('One')).toBe(1);
+});
+
 it('enlarges the words for large text, up to 1.25 times', async () => {
   // React Native's Jest preset sets the system's font scale to 2.
   await mountTeleprompter([createCue('Pizza')]);

@@ -5,7 +5,7 @@ import { usePalette } from '../theme/theme';
 
 /** Over a white wall, this leaves the next line a contrast above 4.5. */
 const SCRIM_OPACITY = 0.72;
-const FADE_STOP_COUNT = 9;
+const FADE_STOP_COUNT = 13;
 
 /** Darkens its parent, behind the siblings that follow it, and fades out below it. */
 export function TeleprompterScrim(): React.JSX.Element {
@@ -17,9 +17,9 @@ export function TeleprompterScrim(): React.JSX.Element {
     return { offset, color: scrim, opacity };
   });
   return (
-    <View className="pointer-events-none absolute inset-0 -bottom-24">
+    <View className="pointer-events-none absolute inset-0 -bottom-32">
       <View className="flex-1 bg-scrim" style={{ opacity: SCRIM_OPACITY }} />
-      <View className="h-28">
+      <View className="h-40">
         <Gradient stops={fadeStops} />
       </View>
     </View>
