@@ -3,10 +3,13 @@ import { applyGain, getDurationMs, getPeak, type Pcm } from './pcm.js';
 import { encodeM4a, filterPcm, type MeasuredPcm } from './process-audio.js';
 
 export const TARGET_LOUDNESS_LUFS = -16;
-const LOUDNESS_TOLERANCE_LU = 0.4;
-const MAX_PASS_COUNT = 5;
-/** -3.5 dBFS, which leaves 2 dB for the peaks that AAC encoding adds. */
-const LIMITER = 'alimiter=limit=0.668:attack=3:release=30:level=0:latency=1';
+const LOUDNESS_TOLERANCE_LU = 0.5;
+const MAX_PASS_COUNT = 6;
+/** Leaves room for the peaks that AAC encoding adds to speech. */
+export const DEFAULT_LIMIT_DBFS = -3.2;
+/** Typical for speech: the loudness that the limiter removes, and the LU that a further dB of gain adds. */
+const LIMITER_LOSS_DB = 0.4;
+const LIMITED_LU_PER_DB = 0.75;
 
 export interface MasteredAudio {
   /** An M4A file. */
@@ -20,9 +23,12 @@ export function normalizeLoudness({ pcm, loudnessLufs }: MeasuredPcm): Pcm {
   return applyGain(pcm, TARGET_LOUDNESS_LUFS - loudnessLufs);
 }
 
-/** Encodes `pcm` at -16 LUFS with peaks below -1.5 dBFS. It is fastest when `pcm` is near that loudness. */
-export async function masterAudio(pcm: Pcm): Promise<MasteredAudio> {
-  const limitedPcm = await limitAtTargetLoudness(pcm);
+/** Encodes `pcm` at -16 LUFS with its peaks limited to `limitDbfs`. It is fastest when `pcm` is near that loudness. */
+export async function masterAudio(
+  pcm: Pcm,
+  limitDbfs = DEFAULT_LIMIT_DBFS,
+): Promise<MasteredAudio> {
+  const limitedPcm = await limitAtTargetLoudness(pcm, limitDbfs);
   return {
     audio: await encodeM4a(limitedPcm),
     durationMs: Math.round(getDurationMs(pcm)),
@@ -31,10 +37,21 @@ export async function masterAudio(pcm: Pcm): Promise<MasteredAudio> {
 }
 
 /** Limiting lowers the loudness, so each pass corrects the gain by the previous pass's error. */
-async function limitAtTargetLoudness(pcm: Pcm): Promise<Pcm> {
-  let gainDb = 0;
+async function limitAtTargetLoudness(
+  pcm: Pcm,
+  limitDbfs: number,
+): Promise<Pcm> {
+  const limiterFilters = [
+    // Oversampling exposes the peaks between samples.
+    'aresample=72000',
+    `alimiter=limit=${limitDbfs}dB:attack=3:release=30:level=0:latency=1`,
+  ];
+  let gainDb = LIMITER_LOSS_DB;
   for (let passCount = 1; ; passCount++) {
-    const limited = await filterPcm(pcm, [`volume=${gainDb}dB`, LIMITER]);
+    const limited = await filterPcm(pcm, [
+      `volume=${gainDb}dB`,
+      ...limiterFilters,
+    ]);
     const errorLu = TARGET_LOUDNESS_LUFS - limited.loudnessLufs;
     if (
       Math.abs(errorLu) <= LOUDNESS_TOLERANCE_LU ||
@@ -42,7 +59,7 @@ async function limitAtTargetLoudness(pcm: Pcm): Promise<Pcm> {
     ) {
       return limited.pcm;
     }
-    gainDb += errorLu;
+    gainDb += errorLu / LIMITED_LU_PER_DB;
   }
 }
 

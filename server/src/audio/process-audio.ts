@@ -37,8 +37,8 @@ export async function encodeM4a(pcm: Pcm): Promise<FfmpegResult['output']> {
     ...createRawInput(pcm),
     outputOptions: [
       ...['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', String(bitRate)],
-      // Noise substitution would add peaks after the limiter.
-      ...['-aac_pns', '0'],
+      // Noise substitution and temporal noise shaping add peaks after the limiter.
+      ...['-aac_pns', '0', '-aac_tns', '0'],
       ...['-movflags', '+faststart', '-bitexact', '-f', 'ipod'],
     ],
   });

@@ -1,10 +1,11 @@
 import { dirname } from 'node:path';
-import { masterAudio, type MasteredAudio } from '../audio/master-audio.js';
+import type { MasteredAudio } from '../audio/master-audio.js';
 import { getDurationMs } from '../audio/pcm.js';
 import { readYamlFile } from '../catalog/read-yaml-file.js';
 import type { Language, RenderedSound } from '../catalog/sound-schema.js';
 import { OperatorError } from '../operator-error.js';
 import { FieldError } from './field-error.js';
+import { masterBelowPeakLimit } from './master-below-peak-limit.js';
 import type { Mixdown } from './mixdown.js';
 import { renderBeat } from './render-beat.js';
 import { renderLines } from './render-lines.js';
@@ -38,7 +39,7 @@ export async function renderSound(
       );
     }
     const isAi = recording ? recording.isAi : transcript.length > 0;
-    return { ...(await masterAudio(pcm)), transcript, isAi };
+    return { ...(await masterBelowPeakLimit(pcm)), transcript, isAi };
   } catch (error) {
     throw error instanceof FieldError
       ? new OperatorError(`${sourcePath}: ${error.message}`)

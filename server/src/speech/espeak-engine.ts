@@ -10,7 +10,12 @@ const ESPEAK_LANGUAGES: Partial<Record<Language, string>> = {
   en: 'en-us',
   pt: 'pt-br',
 };
-const WORDS_PER_MINUTE = 165;
+const DEFAULT_WORDS_PER_MINUTE = 165;
+/** These languages sound slow at the default rate. */
+const WORDS_PER_MINUTE: Partial<Record<Language, number>> = {
+  ja: 190,
+  ko: 185,
+};
 /** The rate for words that are synthesized only to list their phones. */
 const FASTEST_WORDS_PER_MINUTE = 440;
 const DEFAULT_PITCH_RANGE = 50;
@@ -41,7 +46,8 @@ export const speakWithEspeak: SpeechEngine = async (words, voice, language) => {
     synthesizeText(espeak, word).phones.map(phone => phone.name),
   );
 
-  espeak.set_rate(Math.round(WORDS_PER_MINUTE * voice.speed));
+  const wordsPerMinute = WORDS_PER_MINUTE[language] ?? DEFAULT_WORDS_PER_MINUTE;
+  espeak.set_rate(Math.round(wordsPerMinute * voice.speed));
   const { chunks, phones } = synthesizeText(
     espeak,
     joinWords(words, phoneNamesByWord),

@@ -17,9 +17,9 @@ interface VoiceMood extends Delivery {
   pitchRatio: number;
 }
 
-/** Randomizing the phase of short windows removes the pitch and keeps the formants. */
+/** Randomizing the bins of short windows removes the pitch and keeps the formants. */
 const WHISPER_FILTER =
-  "afftfilt=real='hypot(re,im)*cos(random(0)*2*PI)':imag='hypot(re,im)*sin(random(1)*2*PI)':win_size=128:overlap=0.5";
+  "afftfilt=real='re*(random(0)-0.5)':imag='im*(0.5-random(0))':win_size=128:overlap=0.5";
 
 /** `afade` mutes the first 5 ms, where `vibrato` outputs its uninitialized delay buffer. */
 const VIBRATO_FILTERS = ['vibrato=f=5.5:d=0.6', 'afade=st=0.006:d=0.004'];

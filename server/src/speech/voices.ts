@@ -40,7 +40,7 @@ export const VOICES: Record<VoiceId, Voice> = {
     speed: 0.92,
     intonation: 0.8,
     formantRatio: 0.87,
-    filters: ['treble=gain=4', 'aecho=1:1:45|85:0.14|0.08'],
+    filters: ['equalizer=f=2500:g=4', 'aecho=1:1:45|85:0.14|0.08'],
   },
   hype: {
     flite: { name: 'awb', pitchHz: 155 },

@@ -30,6 +30,18 @@ describe('masterAudio', () => {
     expect((await measureAudio(audio)).peakDbfs).toBeLessThan(-1.5);
   });
 
+  it('limits a peak that lies between samples', async () => {
+    // A tone at a quarter of the sample rate, sampled 45 degrees from its peaks.
+    const samples = Float32Array.from({ length: 48000 }, (_, index) => {
+      const amplitude = index > 12000 && index < 12240 ? 1.5 : 0.15;
+      return amplitude * Math.sin(((2 * index + 1) * Math.PI) / 4);
+    });
+
+    const { audio } = await masterAudio({ samples, sampleRate: 24000 });
+
+    expect((await measureAudio(audio)).peakDbfs).toBeLessThan(-1.5);
+  });
+
   it('does not delay the audio', async () => {
     const { audio } = await masterAudio(createToneAt(500, 0.2));
 

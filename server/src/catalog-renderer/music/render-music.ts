@@ -15,7 +15,7 @@ const DEFAULT_SOUNDFONT_PATH = '/usr/share/sounds/sf2/FluidR3_GM.sf2';
 const PHONE_SPEAKER_FILTERS = [
   'highpass=f=50',
   'bass=gain=-3:f=120',
-  'treble=gain=3',
+  'lowpass=f=14000',
 ];
 
 /** Plays `music` with FluidSynth, at the target loudness. */
