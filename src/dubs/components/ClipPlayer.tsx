@@ -71,14 +71,14 @@ export function ClipPlayer({
         ) : (
           <>
             {poster}
-            <View className="flex-1 items-center justify-center bg-scrim/40">
-              <View className="min-h-28 min-w-28 items-center justify-center rounded-3xl bg-scrim/70 p-3">
-                {hasFailed ? (
-                  <Icon icon={TriangleAlert} size={44} color="white" />
-                ) : (
-                  <ComposeProgress dubId={dub.id} size="large" />
-                )}
-              </View>
+            <View className="flex-1 items-center justify-end bg-scrim/30 pb-5">
+              {hasFailed ? (
+                <View className="rounded-full bg-scrim/70 p-3">
+                  <Icon icon={TriangleAlert} size={28} color="white" />
+                </View>
+              ) : (
+                <ComposeProgress dubId={dub.id} size="large" />
+              )}
             </View>
           </>
         )}

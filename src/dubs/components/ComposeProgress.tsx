@@ -10,7 +10,11 @@ const RING = { cx: 12, cy: 12, r: 10.5, fill: 'none', strokeWidth: 2.5 };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
 const SIZES = {
-  large: { ringSize: 48, variant: 'heading', className: 'gap-2' },
+  large: {
+    ringSize: 28,
+    variant: 'heading',
+    className: 'flex-row gap-2.5 rounded-full bg-scrim/70 py-3 pe-5 ps-4',
+  },
   regular: { ringSize: 28, variant: 'label', className: 'gap-1' },
   small: {
     ringSize: 16,
