@@ -1,0 +1,42 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import React from 'react';
+import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { usePalette, useThemeScheme } from '../theme/theme';
+
+const BASE_STYLE: TextStyle = {
+  minHeight: 44,
+  minWidth: 0,
+  padding: 0,
+  outlineWidth: 0,
+  fontFamily: 'Figtree',
+  fontSize: 16,
+};
+
+interface TextFieldProps extends TextInputProps {
+  /** The accessible name. */
+  label: string;
+  /** Makes the enclosing `Sheet` follow the keyboard. */
+  isInSheet?: boolean;
+}
+
+/** A themed input without a frame; its parent draws the card around it. */
+export function TextField({
+  label,
+  isInSheet = false,
+  style,
+  ...props
+}: TextFieldProps): React.JSX.Element {
+  const palette = usePalette();
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  return (
+    <Input
+      aria-label={label}
+      keyboardAppearance={useThemeScheme()}
+      placeholderTextColor={palette.muted}
+      cursorColor={palette['primary-text']}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      style={[BASE_STYLE, { color: palette.foreground }, style]}
+      {...props}
+    />
+  );
+}
