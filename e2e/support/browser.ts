@@ -27,10 +27,10 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
     // A phone app plays sound without a preceding tap.
-    args: ['--autoplay-policy=no-user-gesture-required'],
+    args: ['--autoplay-policy=no-user-gesture-required', ...extraArguments],
   };
 }

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { build, preview, type InlineConfig } from 'vite';
+import type { InlineConfig } from 'vite';
 import { API_ROUTES } from '../../dev/api-routes.mjs';
 import { startApiServer } from './api-server';
 import { createTemporaryDatabase } from './database';
@@ -35,6 +35,8 @@ export async function startStack(): Promise<Stack> {
       build: { outDir, minify: false, reportCompressedSize: false },
       preview: { port: 0, proxy: { [API_ROUTES]: api.url } },
     };
+    // With a static import, tsx recompiles Vite and breaks the helpers that it emits.
+    const { build, preview } = await import('vite');
     await build(config);
     const server = await preview(config);
     cleanups.push(() => server.close());

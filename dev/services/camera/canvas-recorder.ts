@@ -61,8 +61,10 @@ export class CanvasRecorder implements CameraRecorder {
     };
     return {
       result: recordFrames(),
-      stop() {
+      stop: () => {
         isStopped = true;
+        // A hidden tab or an unplugged webcam delivers no further frame.
+        this.notifyFrame(performance.now());
       },
     };
   }
