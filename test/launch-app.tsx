@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import React from 'react';
 import { App } from '../App';
 import type { Sound } from '../src/api/types';
@@ -6,7 +12,12 @@ import { createFakeServices, type FakeServices } from './fakes/fake-services';
 import { createManifest, TODAY } from './fixtures/catalog';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(`${TODAY}T12:00:00Z`) }));
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  // Reanimated's frame loop stalls in later tests unless its pending frame runs.
+  cleanup();
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
+});
 
 const TIME_STEP_MS = 100;
 
