@@ -11,6 +11,7 @@ import { CrashScreen } from '../screens/crash/CrashScreen';
 import { DubPlayerScreen } from '../screens/dub-player/DubPlayerScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { ResultScreen } from '../screens/result/ResultScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { selectHasFinishedOnboarding } from '../settings/settings-slice';
 import { usePalette } from '../theme/theme';
 import type { StackParamList } from './routes';
@@ -51,6 +52,7 @@ export function RootNavigator(): React.JSX.Element | null {
               options={{ gestureEnabled: false }}
             />
             <Stack.Screen name="DubPlayer" component={DubPlayerScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -15,6 +15,7 @@ export type StackParamList = {
   /** `isAdjusting` marks a saved dub that was opened from its player. */
   Result: { dubId: string; isAdjusting?: boolean };
   DubPlayer: { dubId: string };
+  Settings: undefined;
 };
 
 export type StackScreenProps<RouteName extends keyof StackParamList> =

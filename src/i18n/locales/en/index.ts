@@ -7,6 +7,7 @@ import { looks } from './looks';
 import { myDubs } from './my-dubs';
 import { onboarding } from './onboarding';
 import { result } from './result';
+import { settings } from './settings';
 import { sound } from './sound';
 import { tabs } from './tabs';
 import { teleprompter } from './teleprompter';
@@ -21,6 +22,7 @@ export const en = {
   myDubs,
   onboarding,
   result,
+  settings,
   sound,
   tabs,
   teleprompter,

@@ -1,0 +1,5 @@
+export const settings = {
+  title: 'Settings',
+  general: 'General',
+  language: 'Language',
+} as const;

@@ -1,0 +1,43 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import React from 'react';
+import { Pressable } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Spinner } from '../../../components/Spinner';
+import { Text } from '../../../components/Text';
+import { SettingRow, type SettingRowProps } from './SettingRow';
+
+interface ButtonRowProps extends Omit<SettingRowProps, 'children'> {
+  onPress(): void;
+  value?: string;
+  /** Marks a row that opens a screen or a picker. */
+  hasChevron?: boolean;
+  isLoading?: boolean;
+}
+
+export function ButtonRow({
+  onPress,
+  value,
+  hasChevron = false,
+  isLoading = false,
+  ...rowProps
+}: ButtonRowProps): React.JSX.Element {
+  return (
+    <Pressable
+      role="button"
+      aria-busy={isLoading}
+      disabled={isLoading}
+      onPress={onPress}
+      className="active:bg-control"
+    >
+      <SettingRow {...rowProps}>
+        {value !== undefined && (
+          <Text color="muted" className="shrink">
+            {value}
+          </Text>
+        )}
+        {isLoading && <Spinner color="muted" />}
+        {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
+      </SettingRow>
+    </Pressable>
+  );
+}

@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import React from 'react';
+import { View } from 'react-native';
+import { IconTile } from '../../../components/IconTile';
+import { Text } from '../../../components/Text';
+import type { GradientName } from '../../../theme/gradients';
+import type { ColorToken } from '../../../theme/theme';
+
+export interface SettingRowProps {
+  icon: LucideIcon;
+  gradient: GradientName;
+  label: string;
+  labelColor?: ColorToken;
+  children?: React.ReactNode;
+}
+
+/** An icon and a label, followed by the row's value or control. */
+export function SettingRow({
+  icon,
+  gradient,
+  label,
+  labelColor,
+  children,
+}: SettingRowProps): React.JSX.Element {
+  return (
+    <View className="min-h-[58px] flex-row items-center gap-3 px-4 py-2">
+      <IconTile icon={icon} gradient={gradient} size={34} />
+      <Text variant="strong" color={labelColor} className="shrink grow">
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
