@@ -8,6 +8,11 @@ import {
   type CatalogRootState,
 } from '../catalog/catalog-slice';
 import { selectLanguage } from '../settings/settings-slice';
+import { toDubbableSound } from '../user-sounds/user-sound';
+import {
+  selectUserSoundById,
+  type UserSoundsRootState,
+} from '../user-sounds/user-sounds-slice';
 import type { AudioStatus, DubbableSound, SoundRef } from './dubbable-sound';
 
 interface DubbableSoundState {
@@ -17,17 +22,27 @@ interface DubbableSoundState {
   retryDownload(): void;
 }
 
-/** Downloads a sound's audio. The sound stays as it was at mount, whatever the catalog does. */
+/** Resolves `soundRef`, and downloads a library sound's audio. The sound stays as it was at mount. */
 export function useDubbableSound(soundRef: SoundRef): DubbableSoundState {
   const dispatch = useDispatch();
   const language = useSelector(selectLanguage);
   const [librarySound] = useState(
     useSelector((state: CatalogRootState) =>
-      selectSoundById(state, soundRef.id),
+      soundRef.type === 'library'
+        ? selectSoundById(state, soundRef.id)
+        : undefined,
     ),
   );
-  const [sound] = useState<DubbableSound | null>(() =>
-    librarySound
+  const userSound = useSelector((state: UserSoundsRootState) =>
+    soundRef.type === 'user'
+      ? selectUserSoundById(state, soundRef.id)
+      : undefined,
+  );
+  const [sound] = useState<DubbableSound | null>(() => {
+    if (userSound) {
+      return toDubbableSound(userSound);
+    }
+    return librarySound
       ? {
           ref: soundRef,
           title: librarySound.title[language],
@@ -37,10 +52,11 @@ export function useDubbableSound(soundRef: SoundRef): DubbableSoundState {
           isAi: librarySound.isAi,
           audioPath: getAudioCachePath(librarySound),
         }
-      : null,
-  );
+      : null;
+  });
+  const localStatus = sound ? 'ready' : 'failed';
   const audioStatus = useSelector((state: CatalogRootState) =>
-    librarySound ? selectAudioStatus(state, librarySound) : 'failed',
+    librarySound ? selectAudioStatus(state, librarySound) : localStatus,
   );
   const requestAudio = useCallback(() => {
     if (librarySound) {

@@ -4,6 +4,7 @@ import { dubsSlice } from '../dubs/dubs-slice';
 import { exportSlice } from '../dubs/export-slice';
 import { lifecycleSlice } from '../lifecycle/lifecycle-slice';
 import { settingsSlice } from '../settings/settings-slice';
+import { userSoundsSlice } from '../user-sounds/user-sounds-slice';
 
 export const rootReducer = combineSlices(
   catalogSlice,
@@ -11,4 +12,5 @@ export const rootReducer = combineSlices(
   exportSlice,
   lifecycleSlice,
   settingsSlice,
+  userSoundsSlice,
 );

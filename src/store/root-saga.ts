@@ -18,11 +18,12 @@ import {
 import { getServices } from '../services/saga-effects';
 import { loadSettings, watchSettings } from '../settings/settings-saga';
 import { resetTemporaryDirectory } from '../storage/temporary-files';
+import { loadUserSounds } from '../user-sounds/user-sounds-saga';
 
 type Saga = () => SagaGenerator<unknown>;
 
 /** These read the device only, and finish before the first screen shows. */
-const LOADERS: Saga[] = [loadCatalog, loadDubs, loadSettings];
+const LOADERS: Saga[] = [loadCatalog, loadDubs, loadSettings, loadUserSounds];
 
 const WATCHERS: Saga[] = [
   watchCatalog,
