@@ -8,6 +8,7 @@ import { mediaEngine } from './media-engine/media-engine';
 import { network } from './network';
 import { gallery, shareSheet } from './sharing';
 import { createStorage } from './storage';
+import { videoPicker } from './video-picker';
 import { VideoPlayer } from './VideoPlayer';
 
 export async function createPreviewServices(): Promise<Services> {
@@ -24,5 +25,6 @@ export async function createPreviewServices(): Promise<Services> {
     secureStorage: createStorage('keychain:'),
     shareSheet,
     storage: createStorage('app:'),
+    videoPicker,
   };
 }

@@ -8,9 +8,7 @@ import { getCurrentOutputPath, hasSameLook, type Dub } from './dub';
 
 const MAX_SHORT_SIDE = 720;
 const MAX_FRAME_RATE = 30;
-const THUMBNAIL_SHORT_SIDE = 360;
-/** The first frame can be black, and it precedes the performance. */
-const THUMBNAIL_POSITION_FRACTION = 1 / 3;
+export const THUMBNAIL_SHORT_SIDE = 360;
 
 export type ComposeStep =
   | { type: 'poster' }
@@ -32,6 +30,11 @@ export function getNextComposeStep(dub: Dub): ComposeStep | null {
     : { type: 'render' };
 }
 
+/** The first frame can be black, and it precedes the performance. */
+export function getCoverTimeMs(durationMs: number): number {
+  return Math.round(durationMs / 3);
+}
+
 function getTrimStartMs(dub: Dub): number {
   return Math.max(dub.captureLeadMs, 0);
 }
@@ -40,7 +43,10 @@ export function createPosterPlan(dub: Dub, outputPath: string): ThumbnailPlan {
   return {
     videoPath: dub.videoPath,
     outputPath,
-    timeMs: getTrimStartMs(dub),
+    timeMs:
+      dub.sourceType === 'gallery'
+        ? getCoverTimeMs(dub.durationMs)
+        : getTrimStartMs(dub),
     maxShortSide: MAX_SHORT_SIDE,
   };
 }
@@ -81,7 +87,7 @@ export function createThumbnailPlan(
   return {
     videoPath: clipPath,
     outputPath,
-    timeMs: Math.round(dub.durationMs * THUMBNAIL_POSITION_FRACTION),
+    timeMs: getCoverTimeMs(dub.durationMs),
     maxShortSide: THUMBNAIL_SHORT_SIDE,
   };
 }

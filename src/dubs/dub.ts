@@ -39,7 +39,7 @@ export const dubSchema = v.object({
   /** Width divided by height. */
   aspectRatio: v.number(),
 
-  /** The clip's first frame without a look. */
+  /** A frame of the clip without a look. */
   posterPath: v.nullable(v.string()),
   /** The silent, retimed video with its look, which an offset change reuses. */
   render: v.nullable(v.object({ ...lookSchema.entries, path: v.string() })),
@@ -69,11 +69,11 @@ export function createDub(take: Take, createdAt: string): Dub {
     waveformPeaks: take.sound.waveformPeaks,
     aiMade: take.sound.isAi,
     audioPath: take.sound.audioPath,
-    sourceType: 'camera',
+    sourceType: take.sourceType,
     videoPath: take.videoPath,
     speed: take.speed,
     captureLeadMs: take.captureLeadMs,
-    aspectRatio: DEFAULT_ASPECT_RATIO,
+    aspectRatio: take.aspectRatio ?? DEFAULT_ASPECT_RATIO,
     posterPath: null,
     render: null,
     outputPath: null,

@@ -2,11 +2,14 @@ import { createAction } from '@reduxjs/toolkit';
 import type { LookId } from '../looks/looks';
 import type { DubbableSound } from '../sounds/dubbable-sound';
 
-/** A finished capture. */
+/** A finished capture, or a gallery video with its sound. */
 export interface Take {
   dubId: string;
   sound: DubbableSound;
-  /** The captured file, from `createTemporaryPath`; the dub takes ownership of it. */
+  sourceType: 'camera' | 'gallery';
+  /** Width divided by height, when it is known before the video is probed. */
+  aspectRatio?: number;
+  /** The video file, from `createTemporaryPath`; the dub takes ownership of it. */
   videoPath: string;
   speed: number;
   /** The video time at which audio position 0 was heard. */

@@ -11,6 +11,7 @@ import { VideoPlayer } from './players/VideoPlayer';
 import { secureStorage } from './secure-storage';
 import { deleteSharedCopy, shareSheet } from './share-sheet';
 import { storage } from './storage';
+import { videoPicker } from './video-picker';
 
 export function createNativeServices(): Services {
   deleteSharedCopy().catch(console.warn);
@@ -27,5 +28,6 @@ export function createNativeServices(): Services {
     secureStorage,
     shareSheet,
     storage,
+    videoPicker,
   };
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SoundRef } from '../sounds/dubbable-sound';
+import type { PickedVideo } from '../uploads/picked-video';
 
 export type TabParamList = {
   Home: undefined;
@@ -12,6 +13,8 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `replacedDubId` marks a retake of that unconfirmed dub. */
   Camera: { soundRef: SoundRef; replacedDubId?: string };
+  /** The screen owns the files of `video`. Without `soundRef`, the user chooses a sound. */
+  Upload: { video: PickedVideo; soundRef?: SoundRef; replacedDubId?: string };
   /** `isAdjusting` marks a saved dub that was opened from its player. */
   Result: { dubId: string; isAdjusting?: boolean };
   DubPlayer: { dubId: string };

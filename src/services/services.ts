@@ -7,6 +7,7 @@ import type { Network } from './network';
 import type { AudioPlayerProps, VideoPlayerProps } from './players';
 import type { Gallery, ShareSheet } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
+import type { VideoPicker } from './video-picker';
 
 /** Everything that the app needs from its platform. The entry point supplies it. */
 export interface Services {
@@ -21,4 +22,5 @@ export interface Services {
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   storage: KeyValueStorage;
+  videoPicker: VideoPicker;
 }

@@ -13,3 +13,11 @@ export async function resetTemporaryDirectory(files: FileStore): Promise<void> {
   await files.deletePath(TEMPORARY_DIRECTORY);
   await files.createDirectory(TEMPORARY_DIRECTORY);
 }
+
+/** Never rejects: the next launch removes a file that cannot be deleted now. */
+export async function deleteTemporaryFiles(
+  files: FileStore,
+  paths: string[],
+): Promise<void> {
+  await Promise.allSettled(paths.map(path => files.deletePath(path)));
+}

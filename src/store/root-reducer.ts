@@ -3,6 +3,7 @@ import { catalogSlice } from '../catalog/catalog-slice';
 import { dubsSlice } from '../dubs/dubs-slice';
 import { exportSlice } from '../dubs/export-slice';
 import { lifecycleSlice } from '../lifecycle/lifecycle-slice';
+import { reportsSlice } from '../reports/reports-slice';
 import { settingsSlice } from '../settings/settings-slice';
 import { userSoundsSlice } from '../user-sounds/user-sounds-slice';
 
@@ -11,6 +12,7 @@ export const rootReducer = combineSlices(
   dubsSlice,
   exportSlice,
   lifecycleSlice,
+  reportsSlice,
   settingsSlice,
   userSoundsSlice,
 );

@@ -6,6 +6,7 @@ import { createFakeFiles } from './fake-files';
 import { createFakeMediaEngine } from './fake-media-engine';
 import { createFakeNetwork } from './fake-network';
 import { createFakeStorage } from './fake-storage';
+import { createFakeVideoPicker } from './fake-video-picker';
 import { createFakeVideoPlayer } from './fake-video-player';
 
 export function createFakeServices() {
@@ -34,6 +35,7 @@ export function createFakeServices() {
       >(async () => 'shared'),
     },
     storage: createFakeStorage(),
+    videoPicker: createFakeVideoPicker(files),
   };
 }
 

@@ -6,11 +6,13 @@ import { home } from './home';
 import { looks } from './looks';
 import { myDubs } from './my-dubs';
 import { onboarding } from './onboarding';
+import { reports } from './reports';
 import { result } from './result';
 import { settings } from './settings';
 import { sound } from './sound';
 import { tabs } from './tabs';
 import { teleprompter } from './teleprompter';
+import { uploads } from './uploads';
 
 export const en = {
   camera,
@@ -21,9 +23,11 @@ export const en = {
   looks,
   myDubs,
   onboarding,
+  reports,
   result,
   settings,
   sound,
   tabs,
   teleprompter,
+  uploads,
 };

@@ -25,7 +25,13 @@ export function useCameraTake(
         if (outcome.wasInterrupted) {
           showToast('info', t('camera.interruptedAndKept'));
         }
-        return onRecorded({ ...outcome.video, sound, speed, lookId });
+        return onRecorded({
+          ...outcome.video,
+          sourceType: 'camera',
+          sound,
+          speed,
+          lookId,
+        });
       case 'too_short':
         return showToast('info', t('camera.tooShort'));
       case 'interrupted':

@@ -1,0 +1,18 @@
+export const uploads = {
+  useGalleryVideo: 'Use a video from my gallery',
+  chooseSound: 'Choose a sound',
+  yourVideo: 'Your video',
+  lengthHint: 'The clip ends when the video or the sound does.',
+  changeVideo: 'Change',
+  changeVideoLabel: 'Change video',
+  useSound: 'Use',
+  useSoundLabel: 'Use {{title}}',
+  errors: {
+    unreadable: 'That file is damaged or isn’t a video. Pick another one.',
+    unsupported_codec:
+      'This phone doesn’t support that video’s format. Pick another one.',
+    disk_full: 'Your phone is out of space. Free some up and try again.',
+    cancelled: 'Opening that video was interrupted. Try again.',
+    failed: 'That video couldn’t be opened. Try again, or pick another one.',
+  },
+} as const;
