@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../src/services/subscription';
 import { subscribeToEvent } from './subscribe-to-event';
 
 export interface SwitchDefinition {
-  group: 'Conditions' | 'Camera' | 'Device';
+  group: 'Conditions' | 'Store' | 'Camera' | 'Device';
   label: string;
   /** The first value is the default. */
   values: readonly string[];
@@ -28,6 +28,22 @@ export const SWITCHES = {
   background: {
     group: 'Conditions',
     label: 'App in the background',
+    values: TOGGLE_VALUES,
+  },
+  pro: { group: 'Store', label: 'Pro', values: TOGGLE_VALUES },
+  store: {
+    group: 'Store',
+    label: 'Store status',
+    values: ['available', 'unavailable', 'unresponsive'],
+  },
+  purchase: {
+    group: 'Store',
+    label: 'Purchase outcome',
+    values: ['success', 'cancelled', 'pending', 'failed', 'unanswered'],
+  },
+  restorable: {
+    group: 'Store',
+    label: 'Subscription to restore',
     values: TOGGLE_VALUES,
   },
   camera: {

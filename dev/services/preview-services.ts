@@ -1,9 +1,11 @@
 import type { Services } from '../../src/services/services';
 import { AudioPlayer } from './AudioPlayer';
+import { createBilling } from './billing';
 import { loadBlobStore } from './blob-store';
 import { camera } from './camera/camera';
 import { device } from './device';
 import { files } from './files';
+import { legalPages } from './legal-pages';
 import { mediaEngine } from './media-engine/media-engine';
 import { network } from './network';
 import { gallery, shareSheet } from './sharing';
@@ -16,10 +18,12 @@ export async function createPreviewServices(): Promise<Services> {
   return {
     AudioPlayer,
     VideoPlayer,
+    billing: createBilling(),
     camera,
     device,
     files,
     gallery,
+    legalPages,
     mediaEngine,
     network,
     secureStorage: createStorage('keychain:'),

@@ -1,9 +1,11 @@
 import type { Services } from '../services/services';
+import { createBilling } from './billing';
 import { CameraPreview } from './camera/CameraPreview';
 import { getPermission, requestPermission } from './camera/permission';
 import { createDevice } from './device';
 import { files } from './files';
 import { gallery } from './gallery';
+import { createLegalPages } from './legal-pages';
 import { mediaEngine } from './media-engine';
 import { createNetwork } from './network';
 import { AudioPlayer } from './players/AudioPlayer';
@@ -19,10 +21,12 @@ export function createNativeServices(): Services {
   return {
     AudioPlayer,
     VideoPlayer,
+    billing: createBilling(),
     camera: { getPermission, requestPermission, Preview: CameraPreview },
     device: createDevice(),
     files,
     gallery,
+    legalPages: createLegalPages(),
     mediaEngine,
     network: createNetwork(),
     secureStorage,

@@ -10,6 +10,7 @@ import { CameraScreen } from '../screens/camera/CameraScreen';
 import { CrashScreen } from '../screens/crash/CrashScreen';
 import { DubPlayerScreen } from '../screens/dub-player/DubPlayerScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ResultScreen } from '../screens/result/ResultScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { selectHasFinishedOnboarding } from '../settings/settings-slice';
@@ -53,6 +54,11 @@ export function RootNavigator(): React.JSX.Element | null {
             />
             <Stack.Screen name="DubPlayer" component={DubPlayerScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen
+              name="Paywall"
+              component={PaywallScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

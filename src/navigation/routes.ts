@@ -19,6 +19,8 @@ export type StackParamList = {
   Result: { dubId: string; isAdjusting?: boolean };
   DubPlayer: { dubId: string };
   Settings: undefined;
+  /** Open it through `useProGate` to resume an action after a purchase. */
+  Paywall: undefined;
 };
 
 export type StackScreenProps<RouteName extends keyof StackParamList> =

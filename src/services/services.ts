@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { CameraService } from './camera';
 import type { Device } from './device';
 import type { FileStore } from './files';
+import type { LegalPages } from './legal-pages';
 import type { MediaEngine } from './media-engine';
 import type { Network } from './network';
 import type { AudioPlayerProps, VideoPlayerProps } from './players';
@@ -13,10 +15,12 @@ import type { VideoPicker } from './video-picker';
 export interface Services {
   AudioPlayer: ComponentType<AudioPlayerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
+  billing: Billing;
   camera: CameraService;
   device: Device;
   files: FileStore;
   gallery: Gallery;
+  legalPages: LegalPages;
   mediaEngine: MediaEngine;
   network: Network;
   secureStorage: SecureStorage;

@@ -1,4 +1,5 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { billingSlice } from '../billing/billing-slice';
 import { catalogSlice } from '../catalog/catalog-slice';
 import { dubsSlice } from '../dubs/dubs-slice';
 import { exportSlice } from '../dubs/export-slice';
@@ -8,6 +9,7 @@ import { settingsSlice } from '../settings/settings-slice';
 import { userSoundsSlice } from '../user-sounds/user-sounds-slice';
 
 export const rootReducer = combineSlices(
+  billingSlice,
   catalogSlice,
   dubsSlice,
   exportSlice,

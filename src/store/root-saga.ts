@@ -8,6 +8,8 @@ import {
 } from 'typed-redux-saga';
 import { createApiClient } from '../api/api-client';
 import { loadInstallId } from '../api/install-id';
+import { watchBilling } from '../billing/billing-saga';
+import { loadEntitlement } from '../billing/entitlement-saga';
 import { loadCatalog, watchCatalog } from '../catalog/catalog-saga';
 import { loadDubs, watchDubs } from '../dubs/dubs-saga';
 import { watchLifecycle } from '../lifecycle/lifecycle-saga';
@@ -23,9 +25,16 @@ import { loadUserSounds } from '../user-sounds/user-sounds-saga';
 type Saga = () => SagaGenerator<unknown>;
 
 /** These read the device only, and finish before the first screen shows. */
-const LOADERS: Saga[] = [loadCatalog, loadDubs, loadSettings, loadUserSounds];
+const LOADERS: Saga[] = [
+  loadCatalog,
+  loadDubs,
+  loadEntitlement,
+  loadSettings,
+  loadUserSounds,
+];
 
 const WATCHERS: Saga[] = [
+  watchBilling,
   watchCatalog,
   watchDubs,
   watchLifecycle,

@@ -1,3 +1,4 @@
+import { createFakeBilling } from '../../dev/services/fake-billing';
 import type { Gallery, ShareSheet } from '../../src/services/sharing';
 import { createFakeCamera } from './fake-camera';
 import { createFakeAudio } from './fake-audio-player';
@@ -15,6 +16,7 @@ export function createFakeServices() {
   const audio = createFakeAudio();
   return {
     VideoPlayer: createFakeVideoPlayer(files),
+    billing: createFakeBilling(),
     camera: createFakeCamera(files),
     audio,
     AudioPlayer: audio.Player,
@@ -24,6 +26,11 @@ export function createFakeServices() {
       saveVideo: jest.fn<ReturnType<Gallery['saveVideo']>, [string]>(
         async () => 'saved',
       ),
+    },
+    legalPages: {
+      termsUrl: 'http://localhost/terms' as string | null,
+      privacyUrl: 'http://localhost/privacy' as string | null,
+      openUrl: jest.fn(async (_url: string) => {}),
     },
     mediaEngine: createFakeMediaEngine(files),
     network,

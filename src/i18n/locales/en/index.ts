@@ -1,3 +1,4 @@
+import { billing } from './billing';
 import { camera } from './camera';
 import { common } from './common';
 import { crash } from './crash';
@@ -7,6 +8,7 @@ import { looks } from './looks';
 import { myDubs } from './my-dubs';
 import { onboarding } from './onboarding';
 import { reports } from './reports';
+import { paywall } from './paywall';
 import { result } from './result';
 import { settings } from './settings';
 import { sound } from './sound';
@@ -15,6 +17,7 @@ import { teleprompter } from './teleprompter';
 import { uploads } from './uploads';
 
 export const en = {
+  billing,
   camera,
   common,
   crash,
@@ -24,6 +27,7 @@ export const en = {
   myDubs,
   onboarding,
   reports,
+  paywall,
   result,
   settings,
   sound,
