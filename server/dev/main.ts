@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { DEFAULT_CATALOG_DIRECTORY } from '../src/catalog/catalog-files.js';
 import { publishCatalog } from '../src/catalog/publish-catalog.js';
 import { readSounds } from '../src/catalog/read-catalog.js';
@@ -10,11 +11,20 @@ import { createLogger } from '../src/logger.js';
 import { runCommand } from '../src/run-command.js';
 import { startServer } from '../src/start-server.js';
 import { createDevelopmentSchedule } from './create-development-schedule.js';
+import { STAND_IN_VOICE_BACKEND } from './stand-in-voice-backend.js';
+
+const developmentEnvironmentSchema = serverEnvironmentSchema.extend({
+  VOICE_BACKEND: z
+    .enum(['real', 'stand-in'], { error: 'Set it to real or stand-in.' })
+    .default('real'),
+});
 
 await runCommand(async () => {
-  const environment = readEnvironment(serverEnvironmentSchema, {
+  const environment = readEnvironment(developmentEnvironmentSchema, {
     MEDIA_SIGNING_SECRET: 'development-only-media-signing-secret',
     LOG_LEVEL: 'warn',
+    // Every development client has the same address.
+    RATE_LIMIT_PER_MINUTE: '600',
   });
 
   await runWithDatabase(environment.DATABASE_URL, async database => {
@@ -29,6 +39,9 @@ await runCommand(async () => {
   const port = await startServer(
     environment,
     createLogger(environment.LOG_LEVEL),
+    environment.VOICE_BACKEND === 'stand-in'
+      ? STAND_IN_VOICE_BACKEND
+      : undefined,
   );
   console.log(`API ready at http://localhost:${port}`);
 });

@@ -7,26 +7,51 @@ import { createRouter } from './http/create-router.js';
 import { createErrorHandler } from './http/error-handler.js';
 import { limitBodySize } from './http/limit-body-size.js';
 import { logRequests } from './http/log-requests.js';
+import { INSTALL_ID_SECURITY_SCHEME } from './http/install-id.js';
+import { createIdeaRoutes } from './ideas/idea-routes.js';
+import type { IdeaPicker } from './ideas/pick-ideas.js';
 import { createManifestRoutes } from './manifest/manifest-routes.js';
 import { createMediaRoutes } from './media/media-routes.js';
+import { createQuotaRoutes } from './quota/quota-routes.js';
+import { limitRate, type RateLimit } from './rate-limit/limit-rate.js';
+import { createReportRoutes } from './reports/report-routes.js';
+import type { SpeechSynthesizer } from './speech/speech-synthesizer.js';
+import { createVoiceRoutes } from './voice/voice-routes.js';
 
 export interface AppDependencies {
   database: Database;
   logger: Logger;
   mediaSigningSecret: string;
+  speechSynthesizer: SpeechSynthesizer;
+  pickIdeas: IdeaPicker;
+  rateLimit: RateLimit;
   /** Returns the current time in milliseconds since the Unix epoch. */
   getTime: () => number;
 }
 
 export function createApp(dependencies: AppDependencies): OpenAPIHono {
-  const { logger } = dependencies;
+  const { database, logger, rateLimit } = dependencies;
   const app = createRouter();
+  app.openAPIRegistry.registerComponent(
+    'securitySchemes',
+    'InstallId',
+    INSTALL_ID_SECURITY_SCHEME,
+  );
 
   app.use(logRequests(logger));
+  app.on(
+    ['GET', 'POST'],
+    ['/voice/*', '/quota', '/reports'],
+    limitRate(database, rateLimit),
+  );
   app.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', limitBodySize);
 
   app.route('/', createManifestRoutes(dependencies));
   app.route('/', createMediaRoutes(dependencies));
+  app.route('/', createVoiceRoutes(dependencies));
+  app.route('/', createIdeaRoutes(dependencies));
+  app.route('/', createQuotaRoutes(dependencies));
+  app.route('/', createReportRoutes(dependencies));
   app.route('/', createHealthRoutes(dependencies));
 
   const handleError = createErrorHandler(logger);

@@ -9,14 +9,21 @@ export const databaseEnvironmentSchema = z.object({
   }),
 });
 
+function createIntegerSchema(min: number, max: number): z.ZodType<number> {
+  return z.coerce
+    .number({ error: `Set it to an integer from ${min} to ${max}.` })
+    .int()
+    .min(min)
+    .max(max);
+}
+
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   HOST: z.string().optional(),
-  PORT: z.coerce
-    .number({ error: 'Set it to an integer from 0 to 65535.' })
-    .int()
-    .min(0)
-    .max(65535)
-    .default(8787),
+  PORT: createIntegerSchema(0, 65535).default(8787),
+  SPEECH_WORKER_COUNT: createIntegerSchema(1, 256).default(2),
+  SPEECH_QUEUE_LENGTH: createIntegerSchema(0, 10_000).default(6),
+  RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(60),
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
   MEDIA_SIGNING_SECRET: z
     .string({
       error:

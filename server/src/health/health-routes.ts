@@ -8,7 +8,7 @@ import { createRouter } from '../http/create-router.js';
 import {
   describeErrorResponse,
   describeJsonResponse,
-} from '../http/describe-response.js';
+} from '../http/describe-route.js';
 
 interface HealthDependencies {
   database: Database;

@@ -5,7 +5,7 @@ import { createRouter } from '../http/create-router.js';
 import {
   describeErrorResponse,
   describeJsonResponse,
-} from '../http/describe-response.js';
+} from '../http/describe-route.js';
 import type { ContentEncoding } from './encode-manifest.js';
 import { ManifestCache, type ManifestDependencies } from './manifest-cache.js';
 

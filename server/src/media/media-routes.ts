@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Database } from '../database/database.js';
 import { ApiError } from '../http/api-error.js';
 import { createRouter } from '../http/create-router.js';
-import { describeErrorResponse } from '../http/describe-response.js';
+import { describeErrorResponse } from '../http/describe-route.js';
 import { createAudioCache } from './audio-cache.js';
 import { AUDIO_EXTENSION, verifySignature } from './media-url.js';
 import { selectByteRange } from './select-byte-range.js';

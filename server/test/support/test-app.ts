@@ -1,10 +1,12 @@
 import { onTestFinished } from 'vitest';
+import { fixedToneSynthesizer } from '../../dev/fixed-tone-synthesizer.js';
 import { createApp, type AppDependencies } from '../../src/app.js';
 import { publishCatalog } from '../../src/catalog/publish-catalog.js';
 import { readCatalog } from '../../src/catalog/read-catalog.js';
 import type { Manifest } from '../../src/catalog/sound-schema.js';
 import { closeDatabase, createDatabase } from '../../src/database/database.js';
 import { migrateDatabase } from '../../src/database/migrate-database.js';
+import { pickIdeas } from '../../src/ideas/pick-ideas.js';
 import { createLogger } from '../../src/logger.js';
 import { writeCatalog } from './catalog-fixture.js';
 import { createTemporaryDatabase } from './temporary-database.js';
@@ -33,6 +35,9 @@ export async function createTestApp(overrides: Partial<AppDependencies> = {}) {
     database,
     logger,
     mediaSigningSecret: 'test-secret',
+    speechSynthesizer: fixedToneSynthesizer,
+    pickIdeas,
+    rateLimit: { requestsPerMinute: 1000, trustedProxyCount: 0 },
     getTime: () => timeMs,
     ...overrides,
   });
