@@ -12,6 +12,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** Shown under the action. */
+  children?: React.ReactNode;
 }
 
 /** Centers itself in the space that is left; put it in a container that scrolls. */
@@ -21,6 +23,7 @@ export function EmptyState({
   title,
   message,
   action,
+  children,
 }: EmptyStateProps): React.JSX.Element {
   return (
     <View className="grow items-center justify-center px-6 py-8">
@@ -34,6 +37,7 @@ export function EmptyState({
         {message}
       </Text>
       {action && <Button {...action} className="mt-6 min-w-40" />}
+      {children}
     </View>
   );
 }

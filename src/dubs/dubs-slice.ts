@@ -4,11 +4,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import {
-  appBackgrounded,
-  appForegrounded,
-  relaunchRequested,
-} from '../lifecycle/lifecycle-slice';
+import { relaunchRequested } from '../lifecycle/lifecycle-slice';
 import type { MediaErrorCode } from '../services/media-engine';
 import {
   createDub,
@@ -31,8 +27,6 @@ const initialState = dubsAdapter.getInitialState({
   savedEditsById: {} as Record<string, DubEdits | undefined>,
   percentById: {} as Record<string, number | undefined>,
   errorCodeById: {} as Record<string, MediaErrorCode | undefined>,
-  /** A clip can finish in the background, and must not start playing there. */
-  isInForeground: true,
 });
 
 type DubsState = typeof initialState;
@@ -114,12 +108,6 @@ export const dubsSlice = createSlice({
       .addCase(takeRecorded, (state, { payload }) => {
         dubsAdapter.addOne(state, createDub(payload, payload.createdAt));
       })
-      .addCase(appForegrounded, state => {
-        state.isInForeground = true;
-      })
-      .addCase(appBackgrounded, state => {
-        state.isInForeground = false;
-      })
       .addCase(relaunchRequested, () => initialState);
   },
   selectors: {
@@ -139,7 +127,6 @@ export const dubsSlice = createSlice({
     selectComposeErrorCode: (state, dubId: string) =>
       state.errorCodeById[dubId],
     selectComposeErrorCodes: state => state.errorCodeById,
-    selectIsInForeground: state => state.isInForeground,
   },
 });
 
@@ -166,5 +153,4 @@ export const {
   selectComposePercent,
   selectComposeErrorCode,
   selectComposeErrorCodes,
-  selectIsInForeground,
 } = dubsSlice.selectors;

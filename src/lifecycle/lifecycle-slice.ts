@@ -7,11 +7,13 @@ import {
 interface LifecycleState {
   launchStatus: 'loading' | 'ready' | 'failed';
   isOnline: boolean;
+  isInForeground: boolean;
 }
 
 const initialState: LifecycleState = {
   launchStatus: 'loading',
   isOnline: true,
+  isInForeground: true,
 };
 
 export const lifecycleSlice = createSlice({
@@ -24,6 +26,12 @@ export const lifecycleSlice = createSlice({
     ) {
       state.launchStatus = action.payload;
     },
+    appForegrounded(state) {
+      state.isInForeground = true;
+    },
+    appBackgrounded(state) {
+      state.isInForeground = false;
+    },
     connectionLost(state) {
       state.isOnline = false;
     },
@@ -34,13 +42,18 @@ export const lifecycleSlice = createSlice({
   selectors: {
     selectLaunchStatus: state => state.launchStatus,
     selectIsOnline: state => state.isOnline,
+    selectIsInForeground: state => state.isInForeground,
   },
 });
 
-export const appForegrounded = createAction('lifecycle/appForegrounded');
-export const appBackgrounded = createAction('lifecycle/appBackgrounded');
 export const relaunchRequested = createAction('lifecycle/relaunchRequested');
 
-export const { launchStatusChanged, connectionLost, connectionRestored } =
-  lifecycleSlice.actions;
-export const { selectLaunchStatus, selectIsOnline } = lifecycleSlice.selectors;
+export const {
+  launchStatusChanged,
+  appForegrounded,
+  appBackgrounded,
+  connectionLost,
+  connectionRestored,
+} = lifecycleSlice.actions;
+export const { selectLaunchStatus, selectIsOnline, selectIsInForeground } =
+  lifecycleSlice.selectors;
