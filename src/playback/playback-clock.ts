@@ -65,15 +65,21 @@ export class PlaybackClock {
     return this.stallDetector.stallTimeMs !== null;
   }
 
+  /** Returns when playback last advanced before a stall, or null if none has begun by `nowMs`. */
+  getStallStartMs(nowMs: number): number | null {
+    const lastArrivalMs = this.getSamplesBeforeStall().at(-1)?.arrivalMs;
+    return lastArrivalMs !== undefined &&
+      nowMs - lastArrivalMs > PROGRESS_TIMEOUT_MS
+      ? lastArrivalMs
+      : null;
+  }
+
   /**
    * Returns when position 0 was heard, or null without samples. It uses the second half
    * of the samples before any stall, because the early ones can be biased.
    */
   getAudioOriginMs(): number | null {
-    const stallTimeMs = this.stallDetector.stallTimeMs ?? Infinity;
-    const samples = this.samples.filter(
-      ({ arrivalMs }) => arrivalMs < stallTimeMs,
-    );
+    const samples = this.getSamplesBeforeStall();
     const originsMs = this.getOriginsMs(
       samples.slice(Math.floor(samples.length / 2)),
     ).sort((first, second) => first - second);
@@ -81,6 +87,11 @@ export class PlaybackClock {
       originsMs[Math.floor(originsMs.length * COMPOSE_ORIGIN_PERCENTILE)] ??
       null
     );
+  }
+
+  private getSamplesBeforeStall(): ProgressSample[] {
+    const stallTimeMs = this.stallDetector.stallTimeMs ?? Infinity;
+    return this.samples.filter(({ arrivalMs }) => arrivalMs < stallTimeMs);
   }
 
   private getOriginsMs(samples: ProgressSample[]): number[] {

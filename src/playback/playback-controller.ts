@@ -102,6 +102,9 @@ export class PlaybackController {
   getAudioOriginMs = (): number | null =>
     this.clock?.getAudioOriginMs() ?? null;
 
+  getStallStartMs = (): number | null =>
+    this.clock?.getStallStartMs(performance.now()) ?? null;
+
   handleBlur = (): void => {
     this.interrupt();
     if (this.state.mode === 'paused') {

@@ -50,6 +50,8 @@ export interface SoundPlayback {
    * nothing was heard. It describes the last `play` call, also after playback ends.
    */
   getAudioOriginMs(): number | null;
+  /** Returns when the playing sound stalled, on the same clock, or null if it has not. */
+  getStallStartMs(): number | null;
 }
 
 /** Plays a sound on a screen, until the screen loses focus or another sound starts. */
@@ -120,5 +122,6 @@ export function useSoundPlayback({
     seek: controller.seek,
     stop: controller.stop,
     getAudioOriginMs: controller.getAudioOriginMs,
+    getStallStartMs: controller.getStallStartMs,
   };
 }

@@ -1,6 +1,9 @@
 import type { CameraRecorder, Capture } from '../services/camera';
 import type { FileStore } from '../services/files';
-import { createTemporaryPath } from '../storage/temporary-files';
+import {
+  createTemporaryPath,
+  deleteTemporaryFiles,
+} from '../storage/temporary-files';
 
 /** A take that ends sooner than this after the sound starts yields no dub. */
 const MIN_PERFORMANCE_MS = 1000;
@@ -23,14 +26,20 @@ export type TakeOutcome =
   | { status: 'recorded'; video: RecordedVideo; wasInterrupted: boolean }
   | { status: 'cancelled' | 'too_short' | 'interrupted' | 'failed' };
 
+/** Times on the camera's clock. */
+interface SoundTiming {
+  /** When position 0 was heard, or null if it never was. */
+  audioOriginMs: number | null;
+  stallStartMs: number | null;
+}
+
 export interface TakeSessionOptions {
   timerSeconds: number;
   recorder: CameraRecorder;
   files: FileStore;
   /** Plays the sound from position 0. */
   startSound(): void;
-  /** Returns when position 0 was heard, on the camera's clock, or null if it never was. */
-  stopSound(): number | null;
+  stopSound(): SoundTiming;
   onStateChange(state: TakeState): void;
 }
 
@@ -66,8 +75,7 @@ export class TakeSession {
       (): TakeOutcome => ({ status: 'failed' }),
     );
     if (outcome.status !== 'recorded') {
-      // The next launch removes a temporary file that cannot be deleted now.
-      await this.options.files.deletePath(this.videoPath).catch(() => {});
+      await deleteTemporaryFiles(this.options.files, [this.videoPath]);
     }
     return outcome;
   }
@@ -91,8 +99,8 @@ export class TakeSession {
     const { recorder, onStateChange } = this.options;
     onStateChange({ phase: 'starting' });
     const capture = await recorder.startCapture(this.videoPath);
-    const audioOriginMs = this.stopReason
-      ? null
+    const { audioOriginMs, stallStartMs } = this.stopReason
+      ? { audioOriginMs: null, stallStartMs: null }
       : await this.playSoundUntilStopped(capture);
 
     onStateChange({ phase: 'finishing' });
@@ -108,14 +116,16 @@ export class TakeSession {
         : {
             videoPath: this.videoPath,
             captureLeadMs: audioOriginMs - videoOriginMs,
-            videoDurationMs,
+            // A stall is detected late, and the video after its start is out of sync.
+            videoDurationMs: Math.min(
+              videoDurationMs,
+              (stallStartMs ?? Infinity) - videoOriginMs,
+            ),
           },
     );
   }
 
-  private async playSoundUntilStopped(
-    capture: Capture,
-  ): Promise<number | null> {
+  private async playSoundUntilStopped(capture: Capture): Promise<SoundTiming> {
     const { startSound, stopSound, onStateChange } = this.options;
     const interrupt = (): void => this.stop('interruption');
     capture.result.then(interrupt, interrupt);

@@ -93,7 +93,10 @@ export function useTake({
       startSound: playback.play,
       stopSound() {
         playback.pause();
-        return playback.getAudioOriginMs();
+        return {
+          audioOriginMs: playback.getAudioOriginMs(),
+          stallStartMs: playback.getStallStartMs(),
+        };
       },
       onStateChange: setState,
     });

@@ -142,6 +142,22 @@ it('ends the take when the sound stalls', async () => {
   expect(services.camera.preview).toBeNull();
 });
 
+it.each([300, 5000])(
+  'cuts the clip where a stall of %d ms began',
+  async stallDurationMs => {
+    const services = await launchToCamera();
+    await press('Record');
+    await advanceTime(COUNTDOWN_MS + 2000);
+
+    services.audio.stall(stallDurationMs);
+    await advanceTime(2500);
+
+    const { video } = await waitForPlayingClip(services);
+    expect(video.durationMs).toBeGreaterThanOrEqual(1800);
+    expect(video.durationMs).toBeLessThanOrEqual(2000);
+  },
+);
+
 it('composes the clip with the chosen look', async () => {
   const services = await launchToCamera();
   await press('Noir', 'radio');
