@@ -66,6 +66,16 @@ export const SWITCHES = {
     label: 'Gallery permission',
     values: ['granted', 'denied'],
   },
+  notificationPermission: {
+    group: 'Device',
+    label: 'Notification permission',
+    values: ['granted', 'denied'],
+  },
+  reminderTap: {
+    group: 'Device',
+    label: 'Tap the next reminder',
+    values: TOGGLE_VALUES,
+  },
   locale: {
     group: 'Device',
     label: 'Locale',

@@ -1,3 +1,4 @@
+import { version } from '../../package.json';
 import type { Device } from '../../src/services/device';
 import { combineSubscriptions, subscribeToEvent } from '../subscribe-to-event';
 import {
@@ -15,6 +16,8 @@ export const device: Device = {
     const locale = getSwitch('locale');
     return locale === 'browser' ? navigator.language : locale;
   },
+  getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  getAppVersion: () => version,
   getFreeStorageBytes: async () =>
     isSwitchOn('lowStorage') ? LOW_FREE_BYTES : NORMAL_FREE_BYTES,
   // A computer's display does not lock within the length of a take.
@@ -24,6 +27,7 @@ export const device: Device = {
     setSwitch('background', '1');
     setSwitch('cameraPermission', 'granted');
     setSwitch('galleryPermission', 'granted');
+    setSwitch('notificationPermission', 'granted');
     setSwitch('background', '0');
   },
   subscribeToForeground(listener) {

@@ -8,6 +8,7 @@ import { files } from './files';
 import { legalPages } from './legal-pages';
 import { mediaEngine } from './media-engine/media-engine';
 import { network } from './network';
+import { notifications } from './notifications';
 import { gallery, shareSheet } from './sharing';
 import { createStorage } from './storage';
 import { videoPicker } from './video-picker';
@@ -26,6 +27,7 @@ export async function createPreviewServices(): Promise<Services> {
     legalPages,
     mediaEngine,
     network,
+    notifications,
     secureStorage: createStorage('keychain:'),
     shareSheet,
     storage: createStorage('app:'),

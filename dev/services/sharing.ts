@@ -27,4 +27,6 @@ export const shareSheet: ShareSheet = {
     startDownload(path, fileName);
     return 'shared';
   },
+  // A download makes no copy.
+  async deleteSharedCopy() {},
 };

@@ -14,5 +14,7 @@ export function createStorage(prefix: string): KeyValueStorage {
         .map(key => key.slice(prefix.length)),
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),
     removeItem: async key => localStorage.removeItem(prefix + key),
+    removeMany: async keys =>
+      keys.forEach(key => localStorage.removeItem(prefix + key)),
   };
 }

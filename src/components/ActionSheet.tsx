@@ -12,6 +12,8 @@ interface ActionSheetProps {
   message?: string;
   /** Each action closes the sheet, and then runs its `onPress`. */
   actions: ButtonProps[];
+  /** Shown between the message and the actions. */
+  children?: React.ReactNode;
 }
 
 /** A question or a menu: a title, an optional message, one button per action and Cancel. */
@@ -21,6 +23,7 @@ export function ActionSheet({
   title,
   message,
   actions,
+  children,
 }: ActionSheetProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
@@ -30,6 +33,7 @@ export function ActionSheet({
           {message}
         </Text>
       )}
+      {children}
       <View className="mt-2 gap-2">
         {actions.map(action => (
           <Button

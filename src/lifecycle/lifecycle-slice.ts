@@ -5,7 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 
 interface LifecycleState {
-  launchStatus: 'loading' | 'ready' | 'failed';
+  launchStatus: 'loading' | 'ready' | 'failed' | 'deleting' | 'deletionFailed';
   isOnline: boolean;
   isInForeground: boolean;
 }
@@ -47,6 +47,10 @@ export const lifecycleSlice = createSlice({
 });
 
 export const relaunchRequested = createAction('lifecycle/relaunchRequested');
+export const deletionRequested = createAction('lifecycle/deletionRequested');
+export const deletionAbandoned = createAction('lifecycle/deletionAbandoned');
+/** The root reducer returns every slice to its initial state. */
+export const allDataDeleted = createAction('lifecycle/allDataDeleted');
 
 export const {
   launchStatusChanged,

@@ -1,6 +1,10 @@
 import { createKeepAwake } from 'lipcue-native';
 import { BackHandler, Linking } from 'react-native';
-import { getFreeDiskStorage } from 'react-native-device-info';
+import {
+  getBuildNumber,
+  getFreeDiskStorage,
+  getVersion,
+} from 'react-native-device-info';
 import type { Device } from '../services/device';
 import { subscribeToForeground } from './foreground';
 
@@ -10,6 +14,8 @@ export function createDevice(): Device {
   return {
     // iOS reports only a language that ios/Lipcue/InfoPlist.xcstrings lists.
     getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+    getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getAppVersion: () => `${getVersion()} (${getBuildNumber()})`,
     // `important` includes the space that iOS frees on demand.
     getFreeStorageBytes: () => getFreeDiskStorage('important'),
     setKeepAwake: isEnabled => keepAwake.setEnabled(isEnabled),

@@ -8,6 +8,7 @@ import { gallery } from './gallery';
 import { createLegalPages } from './legal-pages';
 import { mediaEngine } from './media-engine';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
 import { AudioPlayer } from './players/AudioPlayer';
 import { VideoPlayer } from './players/VideoPlayer';
 import { secureStorage } from './secure-storage';
@@ -29,6 +30,7 @@ export function createNativeServices(): Services {
     legalPages: createLegalPages(),
     mediaEngine,
     network: createNetwork(),
+    notifications: createNotifications(),
     secureStorage,
     shareSheet,
     storage,

@@ -17,6 +17,7 @@ export function deleteSharedCopy(): Promise<void> {
 }
 
 export const shareSheet: ShareSheet = {
+  deleteSharedCopy,
   async shareVideo(path, fileName) {
     const copyPath = `${SHARE_DIRECTORY}/${fileName}`;
     await deleteSharedCopy();

@@ -12,6 +12,7 @@ import { DubPlayerScreen } from '../screens/dub-player/DubPlayerScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ResultScreen } from '../screens/result/ResultScreen';
+import { DeletionScreen } from '../screens/settings/DeletionScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { selectHasFinishedOnboarding } from '../settings/settings-slice';
 import { usePalette } from '../theme/theme';
@@ -35,6 +36,9 @@ export function RootNavigator(): React.JSX.Element | null {
   }
   if (launchStatus === 'failed') {
     return <CrashScreen onRestart={() => dispatch(relaunchRequested())} />;
+  }
+  if (launchStatus !== 'ready') {
+    return <DeletionScreen hasFailed={launchStatus === 'deletionFailed'} />;
   }
   return (
     <NavigationContainer theme={theme}>

@@ -3,6 +3,10 @@ import type { Unsubscribe } from './subscription';
 export interface Device {
   /** The user's preferred language as a BCP 47 tag, such as `pt-BR`. */
   getLocale(): string;
+  /** An IANA name, such as `Europe/Berlin`. */
+  getTimeZone(): string;
+  /** The version and build number, such as `1.0 (12)`. */
+  getAppVersion(): string;
   getFreeStorageBytes(): Promise<number>;
   setKeepAwake(isEnabled: boolean): void;
   /** Opens the app's page in the system settings. */

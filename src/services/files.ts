@@ -16,7 +16,7 @@ export interface FileStore {
   /** Returns a URI that `Image` can load. */
   getUri(path: string): string;
   exists(path: string): Promise<boolean>;
-  /** Returns the names of the direct children; none for a missing directory. */
+  /** Returns the names of the direct children; none for a missing directory. The root is `''`. */
   listDirectory(path: string): Promise<string[]>;
   /** Also creates missing parents. */
   createDirectory(path: string): Promise<void>;

@@ -6,6 +6,7 @@ import type { FileStore } from './files';
 import type { LegalPages } from './legal-pages';
 import type { MediaEngine } from './media-engine';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { AudioPlayerProps, VideoPlayerProps } from './players';
 import type { Gallery, ShareSheet } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
@@ -23,6 +24,7 @@ export interface Services {
   legalPages: LegalPages;
   mediaEngine: MediaEngine;
   network: Network;
+  notifications: Notifications;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   storage: KeyValueStorage;

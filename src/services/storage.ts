@@ -4,6 +4,7 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
 }
 
 export type SecureStorage = Pick<

@@ -7,6 +7,9 @@ import { SPEEDS, TIMER_OPTIONS_SECONDS } from '../recording/recording-options';
 export const settingsSchema = v.object({
   language: v.picklist(LANGUAGES),
   hasFinishedOnboarding: v.boolean(),
+  isReminderOn: v.boolean(),
+  /** The local time, as `HH:mm`. */
+  reminderTime: v.pipe(v.string(), v.isoTime()),
   cameraPosition: v.picklist(['front', 'back']),
   speed: v.picklist(SPEEDS),
   timerSeconds: v.picklist(TIMER_OPTIONS_SECONDS),
@@ -18,6 +21,8 @@ export type Settings = v.InferOutput<typeof settingsSchema>;
 export const DEFAULT_SETTINGS: Settings = {
   language: 'en',
   hasFinishedOnboarding: false,
+  isReminderOn: false,
+  reminderTime: '18:00',
   cameraPosition: 'front',
   speed: 1,
   timerSeconds: 3,

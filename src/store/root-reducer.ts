@@ -1,20 +1,38 @@
-import { combineSlices } from '@reduxjs/toolkit';
+import { combineSlices, type Action } from '@reduxjs/toolkit';
 import { billingSlice } from '../billing/billing-slice';
 import { catalogSlice } from '../catalog/catalog-slice';
 import { dubsSlice } from '../dubs/dubs-slice';
 import { exportSlice } from '../dubs/export-slice';
-import { lifecycleSlice } from '../lifecycle/lifecycle-slice';
+import {
+  allDataDeleted,
+  deletionAbandoned,
+  lifecycleSlice,
+} from '../lifecycle/lifecycle-slice';
+import { reminderSlice } from '../reminder/reminder-slice';
 import { reportsSlice } from '../reports/reports-slice';
 import { settingsSlice } from '../settings/settings-slice';
 import { userSoundsSlice } from '../user-sounds/user-sounds-slice';
 
-export const rootReducer = combineSlices(
+const sliceReducer = combineSlices(
   billingSlice,
   catalogSlice,
   dubsSlice,
   exportSlice,
   lifecycleSlice,
+  reminderSlice,
   reportsSlice,
   settingsSlice,
   userSoundsSlice,
 );
+
+type RootState = ReturnType<typeof sliceReducer>;
+
+/** After a deletion, whole or not, the app starts again from what the device holds. */
+export function rootReducer(
+  state: RootState | undefined,
+  action: Action,
+): RootState {
+  const isReset =
+    allDataDeleted.match(action) || deletionAbandoned.match(action);
+  return sliceReducer(isReset ? undefined : state, action);
+}

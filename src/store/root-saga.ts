@@ -2,6 +2,7 @@ import {
   all,
   call,
   put,
+  race,
   setContext,
   take,
   type SagaGenerator,
@@ -14,13 +15,18 @@ import { loadCatalog, watchCatalog } from '../catalog/catalog-saga';
 import { loadDubs, watchDubs } from '../dubs/dubs-saga';
 import { watchLifecycle } from '../lifecycle/lifecycle-saga';
 import {
+  deletionRequested,
   launchStatusChanged,
   relaunchRequested,
 } from '../lifecycle/lifecycle-slice';
+import { watchReminder } from '../reminder/reminder-saga';
+import { createRevocableServices } from '../services/revocable-services';
 import { getServices } from '../services/saga-effects';
+import type { Services } from '../services/services';
 import { loadSettings, watchSettings } from '../settings/settings-saga';
 import { resetTemporaryDirectory } from '../storage/temporary-files';
 import { loadUserSounds } from '../user-sounds/user-sounds-saga';
+import { deleteAllData, isDeletionInterrupted } from './deletion-saga';
 
 type Saga = () => SagaGenerator<unknown>;
 
@@ -38,6 +44,7 @@ const WATCHERS: Saga[] = [
   watchCatalog,
   watchDubs,
   watchLifecycle,
+  watchReminder,
   watchSettings,
 ];
 
@@ -47,6 +54,10 @@ function* runApp(): SagaGenerator<void> {
   yield* setContext({ apiClient: createApiClient(network, installId) });
   yield* call(resetTemporaryDirectory, files);
   yield* all(LOADERS.map(loader => call(loader)));
+  if (yield* isDeletionInterrupted()) {
+    yield* put(deletionRequested());
+    return;
+  }
   yield* all([
     ...WATCHERS.map(watcher => call(watcher)),
     put(launchStatusChanged('ready')),
@@ -54,7 +65,8 @@ function* runApp(): SagaGenerator<void> {
 }
 
 /** An unhandled error stops every saga, so the app offers a relaunch instead of a dead screen. */
-export function* runRootSaga(): SagaGenerator<never> {
+function* superviseApp(services: Services): SagaGenerator<never> {
+  yield* setContext({ services });
   while (true) {
     try {
       yield* call(runApp);
@@ -64,5 +76,14 @@ export function* runRootSaga(): SagaGenerator<never> {
     }
     yield* take(relaunchRequested);
     yield* put(launchStatusChanged('loading'));
+  }
+}
+
+/** Runs the app until a deletion, which cancels every saga and blocks their writes first. */
+export function* runRootSaga(): SagaGenerator<never> {
+  while (true) {
+    const { services, revoke } = createRevocableServices(yield* getServices());
+    yield* race([take(deletionRequested), call(superviseApp, services)]);
+    yield* deleteAllData(revoke);
   }
 }

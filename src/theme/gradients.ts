@@ -9,6 +9,8 @@ export const GRADIENTS = {
   chill: ['#0FA3B1', '#3D5AFE'],
   sweet: ['#12A374', '#0F8BB1'],
   brand: ['#FF3D71', '#7A3CFF'],
+  danger: ['#F04438', '#C0271B'],
+  neutral: ['#857F96', '#585268'],
 } as const satisfies Record<string, GradientColors>;
 
 export type GradientName = keyof typeof GRADIENTS;
@@ -22,4 +24,6 @@ export const TEXT_SAFE_GRADIENTS: Record<GradientName, GradientColors> = {
   chill: ['#087C88', '#3550F0'],
   sweet: ['#09805A', '#0A7596'],
   brand: ['#DB1F58', '#7032F5'],
+  danger: ['#D92D20', '#C0271B'],
+  neutral: ['#6F697F', '#585268'],
 };

@@ -5,6 +5,8 @@ export function createFakeDevice() {
   const backPress = createFakeEmitter<void>();
   return {
     getLocale: jest.fn(() => 'en-US'),
+    getTimeZone: jest.fn(() => 'UTC'),
+    getAppVersion: () => '1.0 (12)',
     getFreeStorageBytes: jest.fn(async () => 10_000_000_000),
     setKeepAwake: jest.fn(),
     openSettings: jest.fn(async () => {}),

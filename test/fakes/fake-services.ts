@@ -6,6 +6,7 @@ import { createFakeDevice } from './fake-device';
 import { createFakeFiles } from './fake-files';
 import { createFakeMediaEngine } from './fake-media-engine';
 import { createFakeNetwork } from './fake-network';
+import { createFakeNotifications } from './fake-notifications';
 import { createFakeStorage } from './fake-storage';
 import { createFakeVideoPicker } from './fake-video-picker';
 import { createFakeVideoPlayer } from './fake-video-player';
@@ -34,12 +35,14 @@ export function createFakeServices() {
     },
     mediaEngine: createFakeMediaEngine(files),
     network,
+    notifications: createFakeNotifications(),
     secureStorage: createFakeStorage(),
     shareSheet: {
       shareVideo: jest.fn<
         ReturnType<ShareSheet['shareVideo']>,
         [string, string]
       >(async () => 'shared'),
+      deleteSharedCopy: jest.fn(async () => {}),
     },
     storage: createFakeStorage(),
     videoPicker: createFakeVideoPicker(files),

@@ -13,5 +13,8 @@ export function createFakeStorage() {
     removeItem: jest.fn(async (key: string) => {
       items.delete(key);
     }),
+    removeMany: jest.fn(async (keys: string[]) => {
+      keys.forEach(key => items.delete(key));
+    }),
   };
 }

@@ -7,6 +7,7 @@ import { home } from './home';
 import { looks } from './looks';
 import { myDubs } from './my-dubs';
 import { onboarding } from './onboarding';
+import { reminder } from './reminder';
 import { reports } from './reports';
 import { paywall } from './paywall';
 import { result } from './result';
@@ -26,6 +27,7 @@ export const en = {
   looks,
   myDubs,
   onboarding,
+  reminder,
   reports,
   paywall,
   result,

@@ -1,5 +1,62 @@
 export const settings = {
   title: 'Settings',
+  subscription: {
+    title: 'Lipcue Pro',
+    invitation: 'Every sound, AI voices and your own audio',
+    getPro: 'Get Pro',
+    manage: 'Manage',
+    plan: { monthly: 'Monthly', yearly: 'Yearly' },
+    planUntil: {
+      monthly: 'Monthly · paid through {{date}}',
+      yearly: 'Yearly · paid through {{date}}',
+    },
+    active: 'Active',
+  },
   general: 'General',
   language: 'Language',
+  reminder: {
+    title: 'Daily reminder',
+    toggle: 'Sound of the day',
+    time: 'Time',
+    timeTitle: 'Reminder time',
+    hour: 'Hour',
+    minute: 'Minute',
+    dayPeriod: 'Morning or afternoon',
+    blocked:
+      'Notifications are off for Lipcue. Allow them in your phone’s settings to get the reminder.',
+  },
+  about: 'About',
+  restore: 'Restore purchases',
+  licenses: 'Licenses',
+  licensesIntro:
+    'Lipcue is made with these open-source libraries and fonts. Thank you to everyone behind them.',
+  version: 'Lipcue {{version}}',
+  yourData: 'Your data',
+  deletion: {
+    row: 'Delete all my data',
+    title: 'Delete all your data?',
+    deletedTitle: 'Deleted from this phone',
+    deleted: {
+      dubs: 'Your dubs and your own sounds',
+      favorites: 'Favorites and downloaded sounds',
+      settings: 'Settings, reports and the reminder',
+    },
+    keptTitle: 'Stays as it is',
+    kept: {
+      gallery: 'Clips you saved to your gallery',
+      subscription: 'Your subscription, if you have one',
+      quota: 'This month’s count of AI lines',
+    },
+    continue: 'Continue',
+    finalTitle: 'This can’t be undone',
+    finalMessage:
+      'Your dubs and sounds exist only on this phone. Once they’re deleted, nobody can bring them back.',
+    confirm: 'Delete everything',
+    inProgress: 'Deleting your data…',
+    done: 'All your data was deleted.',
+    failedTitle: 'Not everything was deleted',
+    failedMessage:
+      'Some of your data is still on this phone. Try again to finish deleting it.',
+    notNow: 'Not now',
+  },
 } as const;
