@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import type { Language } from '../catalog/sound-schema.js';
-import en from './lines/en.js';
+import { IDEA_LINES } from './idea-lines.js';
 
 export const IDEA_COUNT = 3;
 
@@ -14,7 +14,8 @@ const unseenLinesByKey = new LRUCache<string, string[]>({ max: 10_000 });
 export const pickIdeas: IdeaPicker = (language, installId) => {
   const key = `${installId} ${language}`;
   const unseenLines = unseenLinesByKey.get(key) ?? [];
-  const lines = unseenLines.length >= IDEA_COUNT ? unseenLines : [...en];
+  const lines =
+    unseenLines.length >= IDEA_COUNT ? unseenLines : [...IDEA_LINES[language]];
   unseenLinesByKey.set(key, lines);
   return Array.from({ length: IDEA_COUNT }).flatMap(() =>
     lines.splice(randomInt(lines.length), 1),
