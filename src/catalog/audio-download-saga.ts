@@ -10,6 +10,8 @@ import {
 } from 'typed-redux-saga';
 import { REQUEST_TIMEOUT_MS } from '../api/api-client';
 import type { Sound } from '../api/types';
+import { getErrorCode } from '../dubs/error-code';
+import { selectIsOnline } from '../lifecycle/lifecycle-slice';
 import { DownloadError } from '../services/files';
 import { callAbortable, getServices } from '../services/saga-effects';
 import { createTemporaryPath } from '../storage/temporary-files';
@@ -22,7 +24,8 @@ import {
   selectSoundById,
 } from './catalog-slice';
 
-const EXPIRED_SIGNATURE_STATUS = 403;
+/** An expired signature, and a version that is no longer published. */
+const STALE_URL_STATUSES: (number | null)[] = [403, 404];
 
 function* downloadToCache(sound: Sound): SagaGenerator<void> {
   const { files, network } = yield* getServices();
@@ -44,14 +47,14 @@ function* downloadToCache(sound: Sound): SagaGenerator<void> {
   yield* call(files.moveFile, temporaryPath, getAudioCachePath(sound));
 }
 
-/** Downloads the audio; when its URL has expired, refreshes the manifest and tries once more. */
+/** Downloads the audio; when its URL is stale, refreshes the manifest and tries once more. */
 function* downloadWithCurrentUrl(sound: Sound): SagaGenerator<void> {
   try {
     yield* downloadToCache(sound);
   } catch (error) {
     if (
       !(error instanceof DownloadError) ||
-      error.status !== EXPIRED_SIGNATURE_STATUS
+      !STALE_URL_STATUSES.includes(error.status)
     ) {
       throw error;
     }
@@ -63,6 +66,18 @@ function* downloadWithCurrentUrl(sound: Sound): SagaGenerator<void> {
     }
     yield* downloadToCache(currentSound);
   }
+}
+
+/** A write that fails mid-download looks like a lost connection, so the free space decides. */
+function* reportFailure(path: string, error: unknown): SagaGenerator<void> {
+  const { device } = yield* getServices();
+  const isDiskFull =
+    (yield* select(selectIsOnline)) &&
+    (yield* call(getErrorCode, error, device)) === 'disk_full';
+  const isOffline =
+    !isDiskFull && error instanceof DownloadError && error.status === null;
+  const status = isOffline ? 'offline' : 'failed';
+  yield* put(audioStatusChanged({ path, status, isDiskFull }));
 }
 
 export function* downloadAudio({
@@ -81,9 +96,6 @@ export function* downloadAudio({
     }
     yield* put(audioStatusChanged({ path, status: 'ready' }));
   } catch (error) {
-    const isOffline = error instanceof DownloadError && error.status === null;
-    yield* put(
-      audioStatusChanged({ path, status: isOffline ? 'offline' : 'failed' }),
-    );
+    yield* reportFailure(path, error);
   }
 }

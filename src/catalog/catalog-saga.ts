@@ -17,6 +17,7 @@ import {
   connectionRestored,
 } from '../lifecycle/lifecycle-slice';
 import { getServices } from '../services/saga-effects';
+import { pruneAudioCache } from './audio-cache';
 import { downloadAudio } from './audio-download-saga';
 import {
   audioRequested,
@@ -32,10 +33,14 @@ import { manifestDocument, manifestSchema } from './manifest-cache';
 const NOT_MODIFIED_STATUS = 304;
 
 export function* loadCatalog(): SagaGenerator<void> {
-  const { storage } = yield* getServices();
+  const { files, storage } = yield* getServices();
   const cachedManifest = yield* call(manifestDocument.read, storage);
   if (cachedManifest) {
     yield* put(manifestLoaded(cachedManifest));
+    // Only at launch, when no screen plays an earlier version. A failure waits for the next one.
+    yield* call(() =>
+      pruneAudioCache(files, cachedManifest.manifest.sounds).catch(() => {}),
+    );
   }
 }
 

@@ -5,6 +5,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { Manifest, Sound } from '../api/types';
+import { relaunchRequested } from '../lifecycle/lifecycle-slice';
 import type { AudioStatus } from '../sounds/dubbable-sound';
 import { getAudioCachePath } from './audio-cache';
 import { getDailySound, getUtcDate } from './daily-sound';
@@ -18,11 +19,15 @@ interface CatalogState {
   isUnreachable: boolean;
   utcDate: string;
   audioStatusByPath: Partial<Record<string, AudioStatus>>;
+  /** Whether the last download failed for lack of storage. */
+  isDiskFull: boolean;
 }
 
 export interface CatalogRootState {
   catalog: CatalogState;
 }
+
+const NO_SOUNDS: Sound[] = [];
 
 function createInitialState(): CatalogState {
   return {
@@ -32,6 +37,7 @@ function createInitialState(): CatalogState {
     isUnreachable: false,
     utcDate: getUtcDate(Date.now()),
     audioStatusByPath: {},
+    isDiskFull: false,
   };
 }
 
@@ -55,19 +61,28 @@ export const catalogSlice = createSlice({
     },
     audioStatusChanged(
       state,
-      action: PayloadAction<{ path: string; status: AudioStatus }>,
+      action: PayloadAction<{
+        path: string;
+        status: AudioStatus;
+        isDiskFull?: boolean;
+      }>,
     ) {
-      state.audioStatusByPath[action.payload.path] = action.payload.status;
+      const { path, status, isDiskFull = false } = action.payload;
+      state.audioStatusByPath[path] = status;
+      state.isDiskFull = isDiskFull;
     },
+  },
+  extraReducers: builder => {
+    builder.addCase(relaunchRequested, createInitialState);
   },
   selectors: {
     selectManifest: state => state.manifest,
     selectEtag: state => state.etag,
     selectIsRefreshing: state => state.isRefreshing,
     selectIsUnreachable: state => state.isUnreachable,
+    selectIsDiskFull: state => state.isDiskFull,
     selectUtcDate: state => state.utcDate,
-    selectSoundById: (state, soundId: string) =>
-      state.manifest?.sounds.find(({ id }) => id === soundId),
+    selectSounds: state => state.manifest?.sounds ?? NO_SOUNDS,
     selectAudioStatus: (state, sound: Sound) =>
       state.audioStatusByPath[getAudioCachePath(sound)],
   },
@@ -87,10 +102,23 @@ export const {
   selectEtag,
   selectIsRefreshing,
   selectIsUnreachable,
+  selectIsDiskFull,
   selectUtcDate,
-  selectSoundById,
+  selectSounds,
   selectAudioStatus,
 } = catalogSlice.selectors;
+
+export const selectSoundsById = createSelector(
+  [selectSounds],
+  sounds => new Map(sounds.map(sound => [sound.id, sound])),
+);
+
+export function selectSoundById(
+  state: CatalogRootState,
+  soundId: string,
+): Sound | undefined {
+  return selectSoundsById(state).get(soundId);
+}
 
 export const selectDailySound = createSelector(
   [selectManifest, selectUtcDate],

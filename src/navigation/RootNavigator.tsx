@@ -14,6 +14,7 @@ import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ResultScreen } from '../screens/result/ResultScreen';
 import { DeletionScreen } from '../screens/settings/DeletionScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SoundDetailScreen } from '../screens/sound-detail/SoundDetailScreen';
 import { selectHasFinishedOnboarding } from '../settings/settings-slice';
 import { usePalette } from '../theme/theme';
 import type { StackParamList } from './routes';
@@ -46,6 +47,7 @@ export function RootNavigator(): React.JSX.Element | null {
         {hasFinishedOnboarding ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="SoundDetail" component={SoundDetailScreen} />
             <Stack.Screen
               name="Camera"
               component={CameraScreen}

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import House from 'lucide-react-native/icons/house';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -11,6 +12,7 @@ import type { TabParamList } from './routes';
 
 const TABS = {
   Home: { icon: House, labelKey: 'tabs.home' },
+  Library: { icon: LibraryBig, labelKey: 'tabs.library' },
   MyDubs: { icon: Clapperboard, labelKey: 'tabs.myDubs' },
 } as const satisfies Record<
   keyof TabParamList,

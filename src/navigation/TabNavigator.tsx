@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import React from 'react';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MyDubsScreen } from '../screens/my-dubs/MyDubsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -21,6 +22,7 @@ export function TabNavigator(): React.JSX.Element {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Library" component={LibraryScreen} />
       <Tabs.Screen name="MyDubs" component={MyDubsScreen} />
     </Tabs.Navigator>
   );

@@ -1,10 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SoundMood } from '../api/types';
 import type { SoundRef } from '../sounds/dubbable-sound';
 import type { PickedVideo } from '../uploads/picked-video';
 
 export type TabParamList = {
   Home: undefined;
+  /** Passing `mood` resets the search and the other filters. */
+  Library: { mood: SoundMood | null } | undefined;
   MyDubs: undefined;
 };
 
@@ -18,6 +21,7 @@ export type StackParamList = {
   /** `isAdjusting` marks a saved dub that was opened from its player. */
   Result: { dubId: string; isAdjusting?: boolean };
   DubPlayer: { dubId: string };
+  SoundDetail: { soundId: string };
   Settings: undefined;
   /** Open it through `useProGate` to resume an action after a purchase. */
   Paywall: undefined;

@@ -1,8 +1,6 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import React from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, type IconButtonProps } from '../components/IconButton';
+import { usePreviewControl } from './use-preview-control';
 import type { PreviewStatus } from './use-sound-preview';
 
 interface PreviewButtonProps
@@ -17,15 +15,6 @@ export function PreviewButton({
   status,
   ...buttonProps
 }: PreviewButtonProps): React.JSX.Element {
-  const { t } = useTranslation();
-  const isActive = status === 'playing' || status === 'loading';
-  return (
-    <IconButton
-      icon={isActive ? Pause : Play}
-      label={t(isActive ? 'sound.pauseTitle' : 'sound.playTitle', { title })}
-      isFilled
-      isLoading={status === 'loading'}
-      {...buttonProps}
-    />
-  );
+  const control = usePreviewControl(title, status);
+  return <IconButton {...control} isFilled {...buttonProps} />;
 }

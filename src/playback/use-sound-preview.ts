@@ -1,5 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Sound } from '../api/types';
@@ -7,6 +14,7 @@ import { getAudioCachePath } from '../catalog/audio-cache';
 import {
   audioRequested,
   selectAudioStatus,
+  selectIsDiskFull,
   type CatalogRootState,
 } from '../catalog/catalog-slice';
 import { useServices } from '../services/services-context';
@@ -19,7 +27,7 @@ export interface SoundPreview
   extends Pick<SoundPlayback, 'player' | 'positionMs'> {
   /** `positionMs` belongs to the one sound whose status is not `idle`. */
   getStatus(sound: Sound): PreviewStatus;
-  /** Plays `sound`, after downloading it if needed; or pauses it if it is playing. */
+  /** Plays `sound`, after downloading it if needed; or pauses it if it is playing. Its identity is stable. */
   toggle(sound: Sound): void;
   playFrom(sound: Sound, positionMs: number): void;
 }
@@ -40,6 +48,7 @@ export function useSoundPreview(): SoundPreview {
     (state: CatalogRootState) =>
       currentSound && selectAudioStatus(state, currentSound),
   );
+  const isDiskFull = useSelector(selectIsDiskFull);
   const currentPath = currentSound && getAudioCachePath(currentSound);
   const playback = useSoundPlayback({
     path: audioStatus === 'ready' ? currentPath : null,
@@ -52,7 +61,10 @@ export function useSoundPreview(): SoundPreview {
     if (audioStatus === 'offline') {
       showToast('info', t('sound.connectToDownload'));
     } else if (audioStatus === 'failed') {
-      showToast('error', t('sound.downloadFailed'));
+      showToast(
+        'error',
+        t(isDiskFull ? 'sound.diskFull' : 'sound.downloadFailed'),
+      );
     } else {
       if (startPositionMs !== undefined) {
         playback.seek(startPositionMs);
@@ -90,19 +102,28 @@ export function useSoundPreview(): SoundPreview {
     setRequest({ startPositionMs });
   }
 
+  function togglePlayback(sound: Sound): void {
+    const status = getStatus(sound);
+    if (status === 'playing' || status === 'loading') {
+      setRequest(null);
+      playback.pause();
+    } else {
+      requestPlayback(sound);
+    }
+  }
+
+  // A stable function lets memoized rows skip a render when another row plays.
+  const toggleRef = useRef(togglePlayback);
+  useLayoutEffect(() => {
+    toggleRef.current = togglePlayback;
+  });
+  const toggle = useCallback((sound: Sound) => toggleRef.current(sound), []);
+
   return {
     player: playback.player,
     positionMs: playback.positionMs,
     getStatus,
     playFrom: requestPlayback,
-    toggle(sound) {
-      const status = getStatus(sound);
-      if (status === 'playing' || status === 'loading') {
-        setRequest(null);
-        playback.pause();
-      } else {
-        requestPlayback(sound);
-      }
-    },
+    toggle,
   };
 }

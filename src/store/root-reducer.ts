@@ -1,6 +1,7 @@
 import { combineSlices, type Action } from '@reduxjs/toolkit';
 import { billingSlice } from '../billing/billing-slice';
 import { catalogSlice } from '../catalog/catalog-slice';
+import { soundListsSlice } from '../catalog/sound-lists-slice';
 import { dubsSlice } from '../dubs/dubs-slice';
 import { exportSlice } from '../dubs/export-slice';
 import {
@@ -22,6 +23,7 @@ const sliceReducer = combineSlices(
   reminderSlice,
   reportsSlice,
   settingsSlice,
+  soundListsSlice,
   userSoundsSlice,
 );
 

@@ -12,6 +12,7 @@ import { loadInstallId } from '../api/install-id';
 import { watchBilling } from '../billing/billing-saga';
 import { loadEntitlement } from '../billing/entitlement-saga';
 import { loadCatalog, watchCatalog } from '../catalog/catalog-saga';
+import { loadSoundLists, watchSoundLists } from '../catalog/sound-lists-saga';
 import { loadDubs, watchDubs } from '../dubs/dubs-saga';
 import { watchLifecycle } from '../lifecycle/lifecycle-saga';
 import {
@@ -36,6 +37,7 @@ const LOADERS: Saga[] = [
   loadDubs,
   loadEntitlement,
   loadSettings,
+  loadSoundLists,
   loadUserSounds,
 ];
 
@@ -46,6 +48,7 @@ const WATCHERS: Saga[] = [
   watchLifecycle,
   watchReminder,
   watchSettings,
+  watchSoundLists,
 ];
 
 function* runApp(): SagaGenerator<void> {

@@ -4,6 +4,7 @@ import { common } from './common';
 import { crash } from './crash';
 import { dubs } from './dubs';
 import { home } from './home';
+import { library } from './library';
 import { looks } from './looks';
 import { myDubs } from './my-dubs';
 import { onboarding } from './onboarding';
@@ -13,6 +14,7 @@ import { paywall } from './paywall';
 import { result } from './result';
 import { settings } from './settings';
 import { sound } from './sound';
+import { soundDetail } from './sound-detail';
 import { tabs } from './tabs';
 import { teleprompter } from './teleprompter';
 import { uploads } from './uploads';
@@ -24,6 +26,7 @@ export const en = {
   crash,
   dubs,
   home,
+  library,
   looks,
   myDubs,
   onboarding,
@@ -33,6 +36,7 @@ export const en = {
   result,
   settings,
   sound,
+  soundDetail,
   tabs,
   teleprompter,
   uploads,

@@ -1,4 +1,5 @@
 export const tabs = {
   home: 'Home',
+  library: 'Library',
   myDubs: 'My Dubs',
 } as const;

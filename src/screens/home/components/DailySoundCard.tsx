@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Video from 'lucide-react-native/icons/video';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDerivedValue } from 'react-native-reanimated';
 import type { Sound } from '../../../api/types';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -12,8 +11,12 @@ import { Text } from '../../../components/Text';
 import { Waveform } from '../../../components/Waveform';
 import { formatDuration } from '../../../i18n/format-duration';
 import { PreviewButton } from '../../../playback/PreviewButton';
-import { useSoundPreview } from '../../../playback/use-sound-preview';
-import { selectLanguage } from '../../../settings/settings-slice';
+import type { SoundPreview } from '../../../playback/use-sound-preview';
+import {
+  useOpenCamera,
+  useSoundAccess,
+} from '../../../sounds/use-sound-access';
+import { useSoundTitle } from '../../../sounds/use-sound-title';
 import { containsTallScript } from '../../../teleprompter/typography';
 import { TEXT_SAFE_GRADIENTS } from '../../../theme/gradients';
 import { getQuote } from '../get-quote';
@@ -22,15 +25,23 @@ const TALL_SCRIPT_STYLE = { lineHeight: 48 };
 
 interface DailySoundCardProps {
   sound: Sound;
+  preview: SoundPreview;
 }
 
 export function DailySoundCard({
   sound,
+  preview,
 }: DailySoundCardProps): React.JSX.Element {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const title = sound.title[useSelector(selectLanguage)];
-  const preview = useSoundPreview();
+  const openCamera = useOpenCamera();
+  const title = useSoundTitle(sound);
+  const soundRef = { type: 'library', id: sound.id } as const;
+  const isFreeToday = useSoundAccess(soundRef) === 'daily';
+  const status = preview.getStatus(sound);
+  const previewPositionMs = preview.positionMs;
+  const positionMs = useDerivedValue(() =>
+    status === 'idle' ? 0 : previewPositionMs.get(),
+  );
   const quote = getQuote(sound.transcript);
   const headline = quote ? t('home.quote', { text: quote }) : title;
   const details = [
@@ -51,7 +62,9 @@ export function DailySoundCard({
         >
           {t('home.soundOfTheDay')}
         </Text>
-        <Badge label={t('sound.freeToday')} variant="overlay" />
+        {isFreeToday && (
+          <Badge label={t('sound.freeToday')} variant="overlay" />
+        )}
       </View>
       <View className="gap-2">
         <Text
@@ -70,13 +83,13 @@ export function DailySoundCard({
       <Waveform
         peaks={sound.waveformPeaks}
         color="white"
-        positionMs={preview.positionMs}
+        positionMs={positionMs}
         durationMs={sound.durationMs}
       />
       <View className="mt-1 flex-row items-center gap-3">
         <PreviewButton
           title={title}
-          status={preview.getStatus(sound)}
+          status={status}
           variant="overlay"
           size="large"
           onPress={() => preview.toggle(sound)}
@@ -86,14 +99,9 @@ export function DailySoundCard({
           icon={Video}
           variant="white"
           className="flex-1"
-          onPress={() =>
-            navigation.navigate('Camera', {
-              soundRef: { type: 'library', id: sound.id },
-            })
-          }
+          onPress={() => openCamera(soundRef)}
         />
       </View>
-      {preview.player}
     </GradientSurface>
   );
 }

@@ -1,0 +1,65 @@
+import Heart from 'lucide-react-native/icons/heart';
+import SearchX from 'lucide-react-native/icons/search-x';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectSounds } from '../../../catalog/catalog-slice';
+import { selectFavoriteIds } from '../../../catalog/sound-lists-slice';
+import { CatalogPlaceholder } from '../../../components/CatalogPlaceholder';
+import { EmptyState } from '../../../components/EmptyState';
+import type { LibraryFilter } from '../hooks/use-filtered-sounds';
+
+const SKELETON_TITLE_WIDTHS = [148, 112, 172, 128, 156, 104, 140];
+
+const skeleton = SKELETON_TITLE_WIDTHS.map(width => (
+  <View key={width} className="h-[72px] flex-row items-center gap-3.5">
+    <View className="h-14 w-14 rounded-[15px] bg-control" />
+    <View className="gap-2">
+      <View className="h-3.5 rounded-full bg-control" style={{ width }} />
+      <View className="h-3 w-20 rounded-full bg-control" />
+    </View>
+  </View>
+));
+
+interface LibraryEmptyStateProps {
+  filter: LibraryFilter;
+  onClearFilter(): void;
+}
+
+export function LibraryEmptyState({
+  filter,
+  onClearFilter,
+}: LibraryEmptyStateProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const sounds = useSelector(selectSounds);
+  const favoriteIds = useSelector(selectFavoriteIds);
+  const action = { label: t('library.showAll'), onPress: onClearFilter };
+
+  if (sounds.length === 0) {
+    return <CatalogPlaceholder skeleton={skeleton} />;
+  }
+  if (filter.isFavoritesOnly && !sounds.some(({ id }) => favoriteIds.has(id))) {
+    return (
+      <EmptyState
+        icon={Heart}
+        gradient="sassy"
+        title={t('library.noFavoritesTitle')}
+        message={t('library.noFavoritesMessage')}
+        action={action}
+      />
+    );
+  }
+  const isNarrowed = filter.isFavoritesOnly || filter.mood !== null;
+  return (
+    <EmptyState
+      icon={SearchX}
+      gradient="dramatic"
+      title={t('library.noMatchTitle')}
+      message={t(
+        isNarrowed ? 'library.noFilterMatchMessage' : 'library.noMatchMessage',
+      )}
+      action={action}
+    />
+  );
+}
