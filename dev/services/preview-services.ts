@@ -4,6 +4,7 @@ import { createBilling } from './billing';
 import { loadBlobStore } from './blob-store';
 import { camera } from './camera/camera';
 import { device } from './device';
+import { filePicker } from './file-picker';
 import { files } from './files';
 import { legalPages } from './legal-pages';
 import { mediaEngine } from './media-engine/media-engine';
@@ -22,6 +23,7 @@ export async function createPreviewServices(): Promise<Services> {
     billing: createBilling(),
     camera,
     device,
+    filePicker,
     files,
     gallery,
     legalPages,

@@ -16,13 +16,13 @@ function throwMediaError({ message }: Error): never {
   throw new MediaError(code ?? 'failed', message);
 }
 
-async function runJob(
+async function runJob<Result>(
   startJob: (
     jobId: string,
     onProgress: (fraction: number) => void,
-  ) => Promise<void>,
+  ) => Promise<Result>,
   { signal, onProgress }: MediaJobOptions = {},
-): Promise<void> {
+): Promise<Result> {
   if (signal?.aborted) {
     throw new MediaError('cancelled', 'The job was aborted before its start.');
   }
@@ -30,7 +30,7 @@ async function runJob(
   const cancelJob = (): void => nativeEngine.cancelJob(jobId);
   signal?.addEventListener('abort', cancelJob);
   try {
-    await startJob(jobId, fraction => onProgress?.(fraction));
+    return await startJob(jobId, fraction => onProgress?.(fraction));
   } catch (error) {
     throwMediaError(error as Error);
   } finally {
@@ -66,6 +66,28 @@ export const mediaEngine: MediaEngine = {
     return runJob(
       (jobId, onProgress) =>
         nativeEngine.muxAudio(jobId, nativePlan, onProgress),
+      options,
+    );
+  },
+
+  extractWaveformPeaks(plan, options) {
+    const nativePlan = { ...plan, inputPath: resolvePath(plan.inputPath) };
+    return runJob(
+      (jobId, onProgress) =>
+        nativeEngine.extractWaveformPeaks(jobId, nativePlan, onProgress),
+      options,
+    );
+  },
+
+  trimAudio(plan, options) {
+    const nativePlan = {
+      ...plan,
+      inputPath: resolvePath(plan.inputPath),
+      outputPath: resolvePath(plan.outputPath),
+    };
+    return runJob(
+      (jobId, onProgress) =>
+        nativeEngine.trimAudio(jobId, nativePlan, onProgress),
       options,
     );
   },

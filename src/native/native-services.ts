@@ -3,6 +3,7 @@ import { createBilling } from './billing';
 import { CameraPreview } from './camera/CameraPreview';
 import { getPermission, requestPermission } from './camera/permission';
 import { createDevice } from './device';
+import { filePicker } from './file-picker';
 import { files } from './files';
 import { gallery } from './gallery';
 import { createLegalPages } from './legal-pages';
@@ -25,6 +26,7 @@ export function createNativeServices(): Services {
     billing: createBilling(),
     camera: { getPermission, requestPermission, Preview: CameraPreview },
     device: createDevice(),
+    filePicker,
     files,
     gallery,
     legalPages: createLegalPages(),

@@ -1,9 +1,6 @@
-import { moveFile } from '@dr.pogodin/react-native-fs';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { VideoPicker } from '../services/video-picker';
-import { createTemporaryPath } from '../storage/temporary-files';
-import { deleteIfExists } from './delete-if-exists';
-import { resolvePath } from './paths';
+import { movePickedFile } from './move-picked-file';
 
 export const videoPicker: VideoPicker = {
   async pickVideo() {
@@ -23,14 +20,6 @@ export const videoPicker: VideoPicker = {
         `launchImageLibrary returned no video (${errorCode}): ${errorMessage}`,
       );
     }
-    const pickedPath = decodeURIComponent(uri.replace(/^file:\/\//, ''));
-    // AVFoundation chooses its parser by the extension.
-    const path = createTemporaryPath(uri.match(/\.(\w+)$/)?.[1] ?? 'mp4');
-    try {
-      await moveFile(pickedPath, resolvePath(path));
-    } finally {
-      await deleteIfExists(pickedPath);
-    }
-    return path;
+    return movePickedFile(uri);
   },
 };

@@ -40,6 +40,26 @@ export interface ThumbnailPlan {
   maxShortSide: number;
 }
 
+export interface WaveformPlan {
+  inputPath: string;
+  peakIntervalMs: number;
+}
+
+export interface DecodedWaveform {
+  /** The duration of the decoded audio; `probeMedia` may only estimate it. */
+  durationMs: number;
+  /** The highest amplitude, from 0 to 1, in each `peakIntervalMs`. */
+  peaks: number[];
+}
+
+/** Produces an M4A file with one AAC track: a range of the input's audio. */
+export interface TrimPlan {
+  inputPath: string;
+  outputPath: string;
+  startMs: number;
+  durationMs: number;
+}
+
 export interface MediaJobOptions {
   /** Aborting rejects the job with the code `cancelled`. */
   signal?: AbortSignal;
@@ -74,4 +94,9 @@ export interface MediaEngine {
   renderVideo(plan: RenderPlan, options?: MediaJobOptions): Promise<void>;
   muxAudio(plan: MuxPlan, options?: MediaJobOptions): Promise<void>;
   createThumbnail(plan: ThumbnailPlan): Promise<void>;
+  extractWaveformPeaks(
+    plan: WaveformPlan,
+    options?: MediaJobOptions,
+  ): Promise<DecodedWaveform>;
+  trimAudio(plan: TrimPlan, options?: MediaJobOptions): Promise<void>;
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { CameraService } from './camera';
 import type { Device } from './device';
+import type { FilePicker } from './file-picker';
 import type { FileStore } from './files';
 import type { LegalPages } from './legal-pages';
 import type { MediaEngine } from './media-engine';
@@ -19,6 +20,7 @@ export interface Services {
   billing: Billing;
   camera: CameraService;
   device: Device;
+  filePicker: FilePicker;
   files: FileStore;
   gallery: Gallery;
   legalPages: LegalPages;

@@ -4,11 +4,14 @@ import {
   type MuxPlan,
   type RenderPlan,
   type ThumbnailPlan,
+  type TrimPlan,
+  type WaveformPlan,
 } from '../../src/services/media-engine';
 import type { FakeFiles } from './fake-files';
 
 export const RENDER_DURATION_MS = 1000;
 export const MUX_DURATION_MS = 300;
+export const AUDIO_JOB_DURATION_MS = 200;
 
 /** What the fake writes in place of a clip: the inputs and plans that produced it. */
 export interface FakeClip {
@@ -66,6 +69,21 @@ export function createFakeMediaEngine(files: FakeFiles) {
           { source: files.readFile(plan.audioPath), offsetMs: plan.offsetMs },
         ],
       });
+    }),
+    extractWaveformPeaks: jest.fn(
+      async (plan: WaveformPlan, options?: MediaJobOptions) => {
+        files.readFile(plan.inputPath);
+        await simulateJob(AUDIO_JOB_DURATION_MS, options);
+        return { durationMs: 6000, peaks: [0.5] };
+      },
+    ),
+    trimAudio: jest.fn(async (plan: TrimPlan, options?: MediaJobOptions) => {
+      await simulateJob(AUDIO_JOB_DURATION_MS, options);
+      const { inputPath, outputPath, startMs, durationMs } = plan;
+      files.createFile(
+        outputPath,
+        `${files.readFile(inputPath)} from ${startMs} ms for ${durationMs} ms`,
+      );
     }),
     createThumbnail: jest.fn(async (plan: ThumbnailPlan) => {
       files.readFile(plan.videoPath);

@@ -3,6 +3,7 @@ import type { Gallery, ShareSheet } from '../../src/services/sharing';
 import { createFakeCamera } from './fake-camera';
 import { createFakeAudio } from './fake-audio-player';
 import { createFakeDevice } from './fake-device';
+import { createFakeFilePicker } from './fake-file-picker';
 import { createFakeFiles } from './fake-files';
 import { createFakeMediaEngine } from './fake-media-engine';
 import { createFakeNetwork } from './fake-network';
@@ -22,6 +23,7 @@ export function createFakeServices() {
     audio,
     AudioPlayer: audio.Player,
     device: createFakeDevice(),
+    filePicker: createFakeFilePicker(files),
     files,
     gallery: {
       saveVideo: jest.fn<ReturnType<Gallery['saveVideo']>, [string]>(

@@ -6,9 +6,11 @@ import {
 } from '../../../src/services/media-engine';
 import { isSwitchOn } from '../../switches';
 import { writeEntry } from '../blob-store';
+import { extractWaveformPeaks } from './extract-peaks';
 import { createFrameSink, openInput, openVideoTrack } from './media-input';
 import { muxAudio } from './mux-audio';
 import { renderVideo } from './render-video';
+import { trimAudio } from './trim-audio';
 
 async function probeMedia(path: string): Promise<MediaInfo> {
   const input = await openInput(path);
@@ -69,4 +71,8 @@ export const mediaEngine: MediaEngine = {
     runComposeJob(() => renderVideo(plan, options), options?.signal),
   muxAudio: (plan, options) =>
     runComposeJob(() => muxAudio(plan, options), options?.signal),
+  extractWaveformPeaks: (plan, options) =>
+    runJob(() => extractWaveformPeaks(plan, options), options?.signal),
+  trimAudio: (plan, options) =>
+    runComposeJob(() => trimAudio(plan, options), options?.signal),
 };

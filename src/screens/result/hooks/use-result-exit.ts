@@ -12,7 +12,7 @@ import {
 } from '../../../dubs/dubs-slice';
 import type { StackParamList } from '../../../navigation/routes';
 import type { ExitSheetsProps } from '../components/ExitSheets';
-import { useExitGuard } from './use-exit-guard';
+import { useExitGuard } from '../../../navigation/use-exit-guard';
 
 interface ResultExit {
   isConfirmed: boolean;
