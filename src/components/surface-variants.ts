@@ -17,6 +17,7 @@ export const SURFACES = {
     backgroundClass: 'bg-destructive-fill',
     contentColor: 'white',
   },
+  pro: { backgroundClass: 'bg-pro', contentColor: 'background' },
   plain: { backgroundClass: 'bg-transparent', contentColor: 'foreground' },
 } as const satisfies Record<string, Surface>;
 

@@ -1,13 +1,23 @@
 import X from 'lucide-react-native/icons/x';
-import React from 'react';
+import React, { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { purchaseRequested, selectIsPro } from '../../billing/billing-slice';
+import {
+  paywallClosed,
+  plansRequested,
+  restoreRequested,
+  selectIsPro,
+  selectIsRestoring,
+  selectPurchaseStatus,
+} from '../../billing/billing-slice';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import type { StackScreenProps } from '../../navigation/routes';
+import { PaywallBackdrop } from './components/PaywallBackdrop';
+import { OfferSection } from './sections/OfferSection';
+import { SuccessSection } from './sections/SuccessSection';
 
 export function PaywallScreen({
   navigation,
@@ -15,26 +25,40 @@ export function PaywallScreen({
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isPro = useSelector(selectIsPro);
+  const isRestoring = useSelector(selectIsRestoring);
+  const purchaseStatus = useSelector(selectPurchaseStatus);
+
+  useEffect(() => {
+    dispatch(plansRequested());
+    return () => {
+      dispatch(paywallClosed());
+    };
+  }, [dispatch]);
+
   return (
-    <Screen isAlwaysDark>
-      <IconButton
-        icon={X}
-        label={t('common.close')}
-        onPress={navigation.goBack}
-      />
-      <Text role="heading" variant="hero">
-        {t('paywall.title')}
-      </Text>
-      {isPro ? (
-        <Button
-          label={t('paywall.success.action')}
+    <Screen isAlwaysDark backdrop={<PaywallBackdrop />}>
+      <View className="flex-row items-center justify-between pe-1 ps-5">
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          variant="overlay"
           onPress={navigation.goBack}
         />
+        {!isPro && (
+          <Button
+            label={t('paywall.restore')}
+            variant="plain"
+            size="small"
+            isLoading={isRestoring}
+            isDisabled={purchaseStatus === 'purchasing'}
+            onPress={() => dispatch(restoreRequested())}
+          />
+        )}
+      </View>
+      {isPro ? (
+        <SuccessSection onContinue={navigation.goBack} />
       ) : (
-        <Button
-          label={t('paywall.continue')}
-          onPress={() => dispatch(purchaseRequested('yearly'))}
-        />
+        <OfferSection />
       )}
     </Screen>
   );

@@ -8,6 +8,7 @@ export const paywall = {
     ideas: 'Line ideas in one tap',
     ownSounds: 'Dub your own audio',
   },
+  loading: 'Getting prices from the store…',
   plansLabel: 'Plans',
   plans: {
     yearly: {
@@ -30,8 +31,7 @@ export const paywall = {
   terms: 'Terms',
   privacy: 'Privacy',
   linkFailed: 'That page couldn’t be opened.',
-  pending:
-    'Your purchase is waiting for approval or payment. Pro unlocks as soon as it goes through.',
+  pending: 'Your purchase is pending. Pro unlocks as soon as it’s approved.',
   failed:
     'The purchase didn’t go through. Check your payment method and try again.',
   unavailable: {

@@ -1,0 +1,27 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import React, { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { Banner } from '../../../components/Banner';
+
+const ICONS = {
+  pending: { icon: Hourglass, iconColor: 'pro' },
+  failed: { icon: CircleAlert, iconColor: 'destructive' },
+} as const;
+
+interface PurchaseNoticeProps {
+  status: keyof typeof ICONS;
+}
+
+export function PurchaseNotice({
+  status,
+}: PurchaseNoticeProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const message = t(`paywall.${status}`);
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(message),
+    [message],
+  );
+  return <Banner {...ICONS[status]} message={message} />;
+}

@@ -1,0 +1,37 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { plansRequested } from '../../../billing/billing-slice';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+
+export function StoreUnavailable(): React.JSX.Element {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  return (
+    <>
+      <Card
+        role="alert"
+        accessible
+        className="min-h-[150px] items-center justify-center gap-1 px-5 py-4"
+      >
+        <Icon icon={CloudOff} size={28} color="muted" />
+        <Text variant="strong" className="mt-1 text-center">
+          {t('paywall.unavailable.title')}
+        </Text>
+        <Text variant="detail" color="muted" className="text-center">
+          {t('paywall.unavailable.message')}
+        </Text>
+      </Card>
+      <Button
+        label={t('common.retry')}
+        icon={RotateCcw}
+        onPress={() => dispatch(plansRequested())}
+      />
+    </>
+  );
+}
