@@ -39,8 +39,14 @@ export const billingSlice = createSlice({
     entitlementChanged(state, action: PayloadAction<Entitlement>) {
       state.entitlement = action.payload;
     },
+    /** Known prices stay while they reload; the last purchase's outcome does not. */
     plansRequested(state) {
-      state.plansStatus = 'loading';
+      if (state.plansStatus === 'unavailable') {
+        state.plansStatus = 'loading';
+      }
+      if (state.purchaseStatus !== 'purchasing') {
+        state.purchaseStatus = 'idle';
+      }
     },
     plansReceived(state, action: PayloadAction<Plan[]>) {
       state.plans = action.payload;
@@ -54,12 +60,6 @@ export const billingSlice = createSlice({
     },
     restoreFinished(state) {
       state.isRestoring = false;
-    },
-    paywallClosed(state) {
-      state.plansStatus = 'loading';
-      if (state.purchaseStatus !== 'purchasing') {
-        state.purchaseStatus = 'idle';
-      }
     },
   },
   selectors: {
@@ -88,7 +88,6 @@ export const {
   purchaseStatusChanged,
   restoreStarted,
   restoreFinished,
-  paywallClosed,
 } = billingSlice.actions;
 export const {
   selectEntitlement,

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  paywallClosed,
   plansRequested,
   restoreRequested,
   selectIsPro,
@@ -30,9 +29,6 @@ export function PaywallScreen({
 
   useEffect(() => {
     dispatch(plansRequested());
-    return () => {
-      dispatch(paywallClosed());
-    };
   }, [dispatch]);
 
   return (
