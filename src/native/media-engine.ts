@@ -32,7 +32,7 @@ async function runJob<Result>(
   try {
     return await startJob(jobId, fraction => onProgress?.(fraction));
   } catch (error) {
-    throwMediaError(error as Error);
+    return throwMediaError(error as Error);
   } finally {
     signal?.removeEventListener('abort', cancelJob);
   }
