@@ -25,6 +25,11 @@ export const SWITCHES = {
     label: 'Compose failure',
     values: TOGGLE_VALUES,
   },
+  deletion: {
+    group: 'Conditions',
+    label: 'Delete all my data',
+    values: ['succeeds', 'stalls', 'fails'],
+  },
   background: {
     group: 'Conditions',
     label: 'App in the background',

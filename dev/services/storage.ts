@@ -1,4 +1,16 @@
 import type { KeyValueStorage } from '../../src/services/storage';
+import { getSwitch } from '../switches';
+
+const STALL_POLL_INTERVAL_MS = 100;
+
+async function applyDeletionSwitch(): Promise<void> {
+  while (getSwitch('deletion') === 'stalls') {
+    await new Promise(resolve => setTimeout(resolve, STALL_POLL_INTERVAL_MS));
+  }
+  if (getSwitch('deletion') === 'fails') {
+    throw new Error('The deletion switch is set to "fails".');
+  }
+}
 
 /** Stores each item in `localStorage` under `prefix` and its key. */
 export function createStorage(prefix: string): KeyValueStorage {
@@ -14,7 +26,9 @@ export function createStorage(prefix: string): KeyValueStorage {
         .map(key => key.slice(prefix.length)),
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),
     removeItem: async key => localStorage.removeItem(prefix + key),
-    removeMany: async keys =>
-      keys.forEach(key => localStorage.removeItem(prefix + key)),
+    async removeMany(keys) {
+      await applyDeletionSwitch();
+      keys.forEach(key => localStorage.removeItem(prefix + key));
+    },
   };
 }

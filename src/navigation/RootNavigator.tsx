@@ -9,6 +9,8 @@ import {
 import { CameraScreen } from '../screens/camera/CameraScreen';
 import { CrashScreen } from '../screens/crash/CrashScreen';
 import { DubPlayerScreen } from '../screens/dub-player/DubPlayerScreen';
+import { LicensesScreen } from '../screens/licenses/LicensesScreen';
+import { LicenseTextScreen } from '../screens/licenses/LicenseTextScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ResultScreen } from '../screens/result/ResultScreen';
@@ -60,6 +62,8 @@ export function RootNavigator(): React.JSX.Element | null {
             />
             <Stack.Screen name="DubPlayer" component={DubPlayerScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
             <Stack.Screen
               name="Paywall"
               component={PaywallScreen}

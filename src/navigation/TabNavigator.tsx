@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import React from 'react';
+import { useReminderNavigation } from '../reminder/use-reminder-navigation';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MyDubsScreen } from '../screens/my-dubs/MyDubsScreen';
@@ -16,6 +17,7 @@ function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
 }
 
 export function TabNavigator(): React.JSX.Element {
+  useReminderNavigation();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

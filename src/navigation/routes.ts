@@ -23,6 +23,9 @@ export type StackParamList = {
   DubPlayer: { dubId: string };
   SoundDetail: { soundId: string };
   Settings: undefined;
+  Licenses: undefined;
+  /** `index` is the license's position in the list. */
+  LicenseText: { index: number };
   /** Open it through `useProGate` to resume an action after a purchase. */
   Paywall: undefined;
 };

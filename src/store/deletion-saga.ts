@@ -6,6 +6,7 @@ import {
   take,
   type SagaGenerator,
 } from 'typed-redux-saga';
+import { clearCachedEntitlement } from '../billing/entitlement-saga';
 import { i18n } from '../i18n/i18n';
 import {
   allDataDeleted,
@@ -53,6 +54,7 @@ function* eraseDevice(stopWrites: () => Promise<void>): SagaGenerator<void> {
     yield* call(files.deletePath, name);
   }
   yield* call(shareSheet.deleteSharedCopy);
+  yield* clearCachedEntitlement();
   yield* call(notifications.cancelReminders);
   yield* call(() => storage.removeItem(DELETION_MARKER_KEY));
 }

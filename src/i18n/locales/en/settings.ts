@@ -7,8 +7,8 @@ export const settings = {
     manage: 'Manage',
     plan: { monthly: 'Monthly', yearly: 'Yearly' },
     planUntil: {
-      monthly: 'Monthly · paid through {{date}}',
-      yearly: 'Yearly · paid through {{date}}',
+      monthly: 'Monthly · until {{date}}',
+      yearly: 'Yearly · until {{date}}',
     },
     active: 'Active',
   },

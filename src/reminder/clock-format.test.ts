@@ -1,0 +1,26 @@
+import { createClockFormat } from './clock-format';
+
+it.each([
+  ['en', 'en-US', '6:30 PM'],
+  ['en', 'en-GB', '18:30'],
+  ['de', 'en-US', '18:30'],
+  ['en', 'de-DE', '6:30 PM'],
+  ['id', 'in-ID', '18.30'],
+] as const)(
+  'formats 18:30 in language %s on a %s device as %s',
+  (language, deviceLocale, expectedText) => {
+    const { formatTime } = createClockFormat(language, deviceLocale);
+
+    expect(formatTime({ hour: 18, minute: 30 }).replace(/\s/g, ' ')).toBe(
+      expectedText,
+    );
+  },
+);
+
+it.each([
+  ['en', ['AM', 'PM']],
+  ['ar', ['ص', 'م']],
+  ['fr', null],
+] as const)('gives language %s the day periods %j', (language, expected) => {
+  expect(createClockFormat(language, 'en-US').dayPeriods).toEqual(expected);
+});
