@@ -1,3 +1,4 @@
+import { posix } from 'node:path';
 import type { Dub } from '../src/dubs/dub';
 import { selectDubById, selectDubIds } from '../src/dubs/dubs-slice';
 import { takeRecorded, type Take } from '../src/dubs/take';
@@ -47,6 +48,7 @@ export async function launchDubStore(services = createFakeServices()) {
     stop: () => rootTask.cancel(),
     recordTake(overrides: Partial<Take> = {}) {
       const take = createTake(overrides);
+      services.files.directories.add(posix.dirname(take.sound.audioPath));
       services.files.contents.set(take.sound.audioPath, 'the sound');
       services.files.contents.set(take.videoPath, `${take.dubId} recording`);
       store.dispatch(takeRecorded(take));

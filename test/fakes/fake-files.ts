@@ -28,6 +28,7 @@ export function createFakeFiles(network: Network) {
 
   return {
     contents,
+    directories,
     readFile,
     createFile,
     getUri: jest.fn((path: string) => `file:///app/${path}`),
