@@ -17,18 +17,17 @@ export const listDubFiles = ({ files }: FakeServices) =>
     .filter(path => /^(dubs|temporary)\//.test(path))
     .sort();
 
-export const listReferencedFiles = (dubs: Dub[]) =>
-  dubs
-    .flatMap(dub => [
-      dub.videoPath,
-      dub.audioPath,
-      dub.posterPath,
-      dub.render?.path,
-      dub.outputPath,
-      dub.thumbPath,
-    ])
-    .filter(path => typeof path === 'string')
-    .sort();
+export function listReferencedFiles(dubs: Dub[]) {
+  const paths = dubs.flatMap(dub => [
+    dub.videoPath,
+    dub.audioPath,
+    dub.posterPath,
+    dub.render?.path,
+    dub.outputPath,
+    dub.thumbPath,
+  ]);
+  return [...new Set(paths)].filter(path => typeof path === 'string').sort();
+}
 
 /** Starts the real store and sagas without any screen. It needs fake timers. */
 export async function launchDubStore(services = createFakeServices()) {

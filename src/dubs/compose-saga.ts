@@ -70,8 +70,13 @@ function* createRender(dub: Dub): SagaGenerator<void> {
   });
   if (renderPath) {
     const { lookId, lookIntensity } = dub;
+    // A gallery video can take gigabytes and carry a location. Its first render
+    // has all that later looks need, unless a look is already applied to it.
+    const replacesSource =
+      dub.sourceType === 'gallery' && !dub.render && lookId === 'none';
     yield* publishChanges(dub, {
       render: { path: renderPath, lookId, lookIntensity },
+      videoPath: replacesSource ? renderPath : dub.videoPath,
     });
   }
 }

@@ -4,14 +4,18 @@ import { MediaError, type MediaErrorCode } from '../services/media-engine';
 /** Below this, a failed operation is attributed to a full disk. */
 const MIN_FREE_BYTES = 20_000_000;
 
-/** File and storage errors carry no portable code, so the free space decides for them. */
+/**
+ * File and storage errors carry no portable code, so the free space decides for them.
+ * It also decides for an unreadable file, which a full disk can have truncated.
+ */
 export async function getErrorCode(
   error: unknown,
   device: Device,
 ): Promise<MediaErrorCode> {
-  if (error instanceof MediaError && error.code !== 'failed') {
-    return error.code;
+  const code = error instanceof MediaError ? error.code : 'failed';
+  if (code !== 'failed' && code !== 'unreadable') {
+    return code;
   }
   const freeBytes = await device.getFreeStorageBytes().catch(() => Infinity);
-  return freeBytes < MIN_FREE_BYTES ? 'disk_full' : 'failed';
+  return freeBytes < MIN_FREE_BYTES ? 'disk_full' : code;
 }

@@ -17,6 +17,7 @@ import { ResultScreen } from '../screens/result/ResultScreen';
 import { DeletionScreen } from '../screens/settings/DeletionScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SoundDetailScreen } from '../screens/sound-detail/SoundDetailScreen';
+import { UploadScreen } from '../screens/upload/UploadScreen';
 import { selectHasFinishedOnboarding } from '../settings/settings-slice';
 import { usePalette } from '../theme/theme';
 import type { StackParamList } from './routes';
@@ -60,6 +61,7 @@ export function RootNavigator(): React.JSX.Element | null {
               component={ResultScreen}
               options={{ gestureEnabled: false }}
             />
+            <Stack.Screen name="Upload" component={UploadScreen} />
             <Stack.Screen name="DubPlayer" component={DubPlayerScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />

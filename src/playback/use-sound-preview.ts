@@ -18,6 +18,7 @@ import {
   type CatalogRootState,
 } from '../catalog/catalog-slice';
 import { useServices } from '../services/services-context';
+import { showDownloadProblem } from '../sounds/show-download-problem';
 import { showToast } from '../toast/show-toast';
 import { useSoundPlayback, type SoundPlayback } from './use-sound-playback';
 
@@ -58,13 +59,8 @@ export function useSoundPreview(): SoundPreview {
 
   const settleRequest = useEffectEvent(({ startPositionMs }: PlayRequest) => {
     setRequest(null);
-    if (audioStatus === 'offline') {
-      showToast('info', t('sound.connectToDownload'));
-    } else if (audioStatus === 'failed') {
-      showToast(
-        'error',
-        t(isDiskFull ? 'sound.diskFull' : 'sound.downloadFailed'),
-      );
+    if (audioStatus === 'offline' || audioStatus === 'failed') {
+      showDownloadProblem(audioStatus, isDiskFull);
     } else {
       if (startPositionMs !== undefined) {
         playback.seek(startPositionMs);

@@ -21,6 +21,7 @@ import {
   relaunchRequested,
 } from '../lifecycle/lifecycle-slice';
 import { watchReminder } from '../reminder/reminder-saga';
+import { loadReports, watchReports } from '../reports/reports-saga';
 import { createRevocableServices } from '../services/revocable-services';
 import { getServices } from '../services/saga-effects';
 import type { Services } from '../services/services';
@@ -36,6 +37,7 @@ const LOADERS: Saga[] = [
   loadCatalog,
   loadDubs,
   loadEntitlement,
+  loadReports,
   loadSettings,
   loadSoundLists,
   loadUserSounds,
@@ -47,6 +49,7 @@ const WATCHERS: Saga[] = [
   watchDubs,
   watchLifecycle,
   watchReminder,
+  watchReports,
   watchSettings,
   watchSoundLists,
 ];

@@ -1,6 +1,8 @@
 import { getCoverTimeMs, THUMBNAIL_SHORT_SIDE } from '../dubs/compose-plan';
+import type { Take } from '../dubs/take';
 import { MediaError } from '../services/media-engine';
 import type { Services } from '../services/services';
+import type { DubbableSound } from '../sounds/dubbable-sound';
 import { createTemporaryPath } from '../storage/temporary-files';
 
 /** A gallery video that the device can decode. Both files are temporary. */
@@ -32,4 +34,21 @@ export async function inspectVideo(
     maxShortSide: THUMBNAIL_SHORT_SIDE,
   });
   return { path, thumbPath, durationMs, aspectRatio: width / height };
+}
+
+/** The sound starts at the first frame, and the clip lasts as long as the shorter of the two. */
+export function createGalleryTake(
+  video: PickedVideo,
+  sound: DubbableSound,
+): Omit<Take, 'dubId'> {
+  return {
+    sound,
+    sourceType: 'gallery',
+    videoPath: video.path,
+    videoDurationMs: video.durationMs,
+    aspectRatio: video.aspectRatio,
+    speed: 1,
+    captureLeadMs: 0,
+    lookId: 'none',
+  };
 }

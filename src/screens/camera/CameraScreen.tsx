@@ -1,6 +1,7 @@
 import React, { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
+import { selectIsDiskFull } from '../../catalog/catalog-slice';
 import { Screen } from '../../components/Screen';
 import { takeRecorded } from '../../dubs/take';
 import { selectIsOnline } from '../../lifecycle/lifecycle-slice';
@@ -19,6 +20,7 @@ export function CameraScreen({
   const { soundRef, replacedDubId } = route.params;
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
+  const isDiskFull = useSelector(selectIsDiskFull);
   const { sound, audioStatus, retryDownload } = useDubbableSound(soundRef);
   const { permission, requestPermission } = useCameraPermission();
 
@@ -60,7 +62,7 @@ export function CameraScreen({
   if (audioStatus === 'offline' || audioStatus === 'failed') {
     return (
       <SoundNotice
-        problem={audioStatus}
+        problem={isDiskFull ? 'diskFull' : audioStatus}
         onRetry={retryDownload}
         onClose={closeCamera}
       />

@@ -1,12 +1,15 @@
 import { useScrollToTop } from '@react-navigation/native';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import React, { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { useSelector } from 'react-redux';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
 import { selectDubIds } from '../../dubs/dubs-slice';
+import { useVideoUpload } from '../../uploads/use-video-upload';
 import { DubTile } from './components/DubTile';
 import { MyDubsEmptyState } from './components/MyDubsEmptyState';
 
@@ -22,16 +25,26 @@ function renderTile({ item }: ListRenderItemInfo<string>): React.JSX.Element {
 export function MyDubsScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const dubIds = useSelector(selectDubIds);
+  const { isPicking, uploadVideo } = useVideoUpload();
   const listRef = useRef<FlatList<string>>(null);
   useScrollToTop(listRef);
-  const countLabel = dubIds.length > 0 && (
-    <Text variant="detail" color="muted">
-      {t('myDubs.clipCount', { count: dubIds.length })}
-    </Text>
+  const headerActions = dubIds.length > 0 && (
+    <>
+      {' '}
+      <Text variant="detail" color="muted">
+        {t('myDubs.clipCount', { count: dubIds.length })}
+      </Text>
+      <IconButton
+        icon={ImagePlus}
+        label={t('uploads.useGalleryVideo')}
+        isLoading={isPicking}
+        onPress={() => uploadVideo()}
+      />
+    </>
   );
   return (
     <Screen safeEdges="top">
-      <TabHeader title={t('tabs.myDubs')} trailing={countLabel} />
+      <TabHeader title={t('tabs.myDubs')} trailing={headerActions} />
       <FlatList
         ref={listRef}
         data={dubIds}

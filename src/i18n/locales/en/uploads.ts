@@ -1,12 +1,10 @@
 export const uploads = {
   useGalleryVideo: 'Use a video from my gallery',
   chooseSound: 'Choose a sound',
-  yourVideo: 'Your video',
-  lengthHint: 'The clip ends when the video or the sound does.',
-  changeVideo: 'Change',
-  changeVideoLabel: 'Change video',
-  useSound: 'Use',
-  useSoundLabel: 'Use {{title}}',
+  mySounds: 'My sounds',
+  yourVideo: 'Your video · {{duration}}',
+  lengthHint:
+    'Tap a sound to use it. The clip ends when the video or the sound does.',
   errors: {
     unreadable: 'That file is damaged or isn’t a video. Pick another one.',
     unsupported_codec:

@@ -4,6 +4,7 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCameraFlip } from '../hooks/use-camera-flip';
+import { useGalleryButton } from '../hooks/use-gallery-button';
 import { CameraNotice } from './CameraNotice';
 
 interface NoCameraNoticeProps {
@@ -17,6 +18,7 @@ export function NoCameraNotice({
 }: NoCameraNoticeProps): React.JSX.Element {
   const { t } = useTranslation();
   const { flipLabel, flipCamera } = useCameraFlip();
+  const galleryButton = useGalleryButton();
   return (
     <CameraNotice
       icon={CameraOff}
@@ -34,6 +36,7 @@ export function NoCameraNotice({
             onRetry();
           },
         },
+        { ...galleryButton, variant: 'secondary' },
       ]}
       onClose={onClose}
     />

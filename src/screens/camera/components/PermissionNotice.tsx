@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services/services-context';
+import { useGalleryButton } from '../hooks/use-gallery-button';
 import { CameraNotice } from './CameraNotice';
 
 interface PermissionNoticeProps {
@@ -19,6 +20,7 @@ export function PermissionNotice({
 }: PermissionNoticeProps): React.JSX.Element {
   const { t } = useTranslation();
   const { device } = useServices();
+  const galleryButton = useGalleryButton();
   const isDenied = permission === 'denied';
   const action = isDenied
     ? {
@@ -36,7 +38,7 @@ export function PermissionNotice({
       icon={isDenied ? CameraOff : Camera}
       title={t('camera.permissionTitle')}
       message={t('camera.permissionMessage')}
-      actions={[action]}
+      actions={[action, { ...galleryButton, variant: 'secondary' }]}
       onClose={onClose}
     />
   );

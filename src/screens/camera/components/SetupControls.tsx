@@ -19,6 +19,7 @@ import {
   settingsChanged,
 } from '../../../settings/settings-slice';
 import { useBackPress } from '../hooks/use-back-press';
+import { useGalleryButton } from '../hooks/use-gallery-button';
 import { Pill } from './Pill';
 import { RecordButton } from './RecordButton';
 import { SpeedSelector } from './SpeedSelector';
@@ -40,6 +41,7 @@ export function SetupControls({
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);
   const isStorageLow = useIsStorageLow();
+  const galleryButton = useGalleryButton();
   const { playback } = take;
   const isRehearsing = playback.status === 'playing';
   useBackPress(onBackPress);
@@ -75,8 +77,20 @@ export function SetupControls({
           onSelect={lookId => dispatch(settingsChanged({ lookId }))}
         />
         <View className="flex-row items-center">
-          <View className="flex-1" />
-          <RecordButton isDisabled={!take.canStart} onPress={take.start} />
+          <View className="flex-1 items-center">
+            <IconButton
+              {...galleryButton}
+              variant="overlay"
+              onPress={() => {
+                playback.stop();
+                galleryButton.onPress();
+              }}
+            />
+          </View>
+          <RecordButton
+            isDisabled={!take.canStart || galleryButton.isLoading}
+            onPress={take.start}
+          />
           <View className="flex-1 items-center">
             <IconButton
               icon={isRehearsing ? Square : Play}

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -16,6 +17,11 @@ const CONTENT_BY_PROBLEM = {
     icon: CloudOff,
     titleKey: 'sound.downloadFailed',
     messageKey: 'camera.downloadFailedMessage',
+  },
+  diskFull: {
+    icon: HardDrive,
+    titleKey: 'sound.downloadFailed',
+    messageKey: 'dubs.exportFailed.diskFull',
   },
   unplayable: {
     icon: VolumeOff,

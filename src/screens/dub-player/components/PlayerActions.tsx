@@ -13,6 +13,7 @@ import {
   type IconButtonProps,
 } from '../../../components/IconButton';
 import { ComposeFailureCard } from '../../../dubs/components/ComposeFailureCard';
+import { ReportDubButton } from '../../../dubs/components/ReportDubButton';
 import type { Dub } from '../../../dubs/dub';
 import { useComposeError, useExportControl } from '../../../dubs/dub-hooks';
 import { dubConfirmed, dubDeleted } from '../../../dubs/dubs-slice';
@@ -72,6 +73,11 @@ export function PlayerActions({ dub }: PlayerActionsProps): React.JSX.Element {
             <IconButton size="large" caption={action.label} {...action} />
           </View>
         ))}
+        {dub.aiMade && (
+          <View className="flex-1">
+            <ReportDubButton dub={dub} size="large" />
+          </View>
+        )}
       </View>
       <ActionSheet
         isOpen={isDeleteRequested}

@@ -1,16 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
 import React, { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { IconButton } from '../../../components/IconButton';
 import { ClipPlayer } from '../../../dubs/components/ClipPlayer';
 import { ComposeFailureCard } from '../../../dubs/components/ComposeFailureCard';
 import type { Dub, DubEdits } from '../../../dubs/dub';
 import { useComposeError } from '../../../dubs/dub-hooks';
 import { dubEdited } from '../../../dubs/dubs-slice';
 import { useResultExit } from '../hooks/use-result-exit';
+import { ClipLayout } from './ClipLayout';
 import { ExitSheets } from './ExitSheets';
 import { LookSheet } from './LookSheet';
 import { SaveActions } from './SaveActions';
@@ -28,9 +25,7 @@ export function DubEditor({
   dub,
   canRetake,
 }: DubEditorProps): React.JSX.Element {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   const errorCode = useComposeError(dub);
   const resultExit = useResultExit(dub);
@@ -40,9 +35,7 @@ export function DubEditor({
     lookId: dub.lookId,
     lookIntensity: draggedIntensity ?? dub.lookIntensity,
   };
-  const railClassName = `w-[60px] ${
-    isLookSheetOpen ? 'opacity-0' : 'opacity-100'
-  }`;
+  const isWide = dub.aspectRatio >= 1;
 
   function editDub(edits: Partial<DubEdits>): void {
     setDraggedIntensity(null);
@@ -51,25 +44,23 @@ export function DubEditor({
 
   return (
     <>
-      <View className="flex-1 flex-row pt-1.5">
-        <View className={`items-center ${railClassName}`}>
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            onPress={navigation.goBack}
-          />
-        </View>
-        <ClipPlayer dub={dub} look={look} />
-        <View className={railClassName}>
+      <ClipLayout
+        isWide={isWide}
+        areControlsHidden={isLookSheetOpen}
+        tools={
           <ToolRail
+            dub={dub}
+            isHorizontal={isWide}
             isConfirmed={resultExit.isConfirmed}
             canDiscard={resultExit.hasUnsavedChanges}
             onLook={() => setIsLookSheetOpen(true)}
             onRetake={canRetake ? resultExit.retakeDub : undefined}
             onDiscard={resultExit.requestDiscard}
           />
-        </View>
-      </View>
+        }
+      >
+        <ClipPlayer dub={dub} look={look} />
+      </ClipLayout>
       <View className={`px-5 ${isCompact ? 'gap-2.5 pt-2.5' : 'gap-6 pt-3'}`}>
         {errorCode ? (
           <ComposeFailureCard dub={dub} errorCode={errorCode} />

@@ -6,8 +6,12 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
+import { ReportDubButton } from '../../../dubs/components/ReportDubButton';
+import type { Dub } from '../../../dubs/dub';
 
 interface ToolRailProps {
+  dub: Dub;
+  isHorizontal: boolean;
   isConfirmed: boolean;
   canDiscard: boolean;
   onLook(): void;
@@ -17,6 +21,8 @@ interface ToolRailProps {
 }
 
 export function ToolRail({
+  dub,
+  isHorizontal,
   isConfirmed,
   canDiscard,
   onLook,
@@ -26,9 +32,13 @@ export function ToolRail({
   const { t } = useTranslation();
   return (
     <ScrollView
+      horizontal={isHorizontal}
       showsVerticalScrollIndicator={false}
-      alwaysBounceVertical={false}
-      contentContainerClassName="items-center gap-3"
+      showsHorizontalScrollIndicator={false}
+      bounces={false}
+      contentContainerClassName={
+        isHorizontal ? 'grow justify-end gap-4' : 'items-center gap-3'
+      }
     >
       <IconButton
         icon={WandSparkles}
@@ -51,6 +61,7 @@ export function ToolRail({
         isDisabled={!canDiscard}
         onPress={onDiscard}
       />
+      {dub.aiMade && <ReportDubButton dub={dub} />}
     </ScrollView>
   );
 }
