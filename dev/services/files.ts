@@ -60,6 +60,10 @@ export const files: FileStore = {
     await copyFile(sourcePath, destinationPath);
     await deleteEntries([sourcePath]);
   },
+  async writeBase64File(path, base64) {
+    const response = await fetch(`data:;base64,${base64}`);
+    await writeEntry(path, await response.blob());
+  },
   deletePath: rootPath =>
     deleteEntries(
       listPaths().filter(path => `${path}/`.startsWith(`${rootPath}/`)),

@@ -4,6 +4,7 @@ import {
   mkdir,
   moveFile,
   readdir,
+  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import type { FileStore } from '../services/files';
 import { MediaError } from '../services/media-engine';
@@ -50,6 +51,8 @@ export const files: FileStore = {
     runWrite(() =>
       moveFile(resolvePath(sourcePath), resolvePath(destinationPath)),
     ),
+  writeBase64File: (path, base64) =>
+    runWrite(() => writeFile(resolvePath(path), base64, 'base64')),
   deletePath: path => deleteIfExists(resolvePath(path)),
   downloadFile: (url, path, signal) =>
     runWrite(() => downloadToPath(url, resolvePath(path), signal)),

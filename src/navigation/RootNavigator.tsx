@@ -8,6 +8,7 @@ import {
 } from '../lifecycle/lifecycle-slice';
 import { CameraScreen } from '../screens/camera/CameraScreen';
 import { CrashScreen } from '../screens/crash/CrashScreen';
+import { DialogueScreen } from '../screens/dialogue/DialogueScreen';
 import { DubPlayerScreen } from '../screens/dub-player/DubPlayerScreen';
 import { LicensesScreen } from '../screens/licenses/LicensesScreen';
 import { LicenseTextScreen } from '../screens/licenses/LicenseTextScreen';
@@ -18,6 +19,7 @@ import { DeletionScreen } from '../screens/settings/DeletionScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SoundDetailScreen } from '../screens/sound-detail/SoundDetailScreen';
 import { UploadScreen } from '../screens/upload/UploadScreen';
+import { VoiceStudioScreen } from '../screens/voice-studio/VoiceStudioScreen';
 import { selectHasFinishedOnboarding } from '../settings/settings-slice';
 import { usePalette } from '../theme/theme';
 import type { StackParamList } from './routes';
@@ -63,6 +65,8 @@ export function RootNavigator(): React.JSX.Element | null {
             />
             <Stack.Screen name="Upload" component={UploadScreen} />
             <Stack.Screen name="DubPlayer" component={DubPlayerScreen} />
+            <Stack.Screen name="VoiceStudio" component={VoiceStudioScreen} />
+            <Stack.Screen name="Dialogue" component={DialogueScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
             <Stack.Screen name="LicenseText" component={LicenseTextScreen} />

@@ -22,6 +22,8 @@ export type StackParamList = {
   Result: { dubId: string; isAdjusting?: boolean };
   DubPlayer: { dubId: string };
   SoundDetail: { soundId: string };
+  VoiceStudio: undefined;
+  Dialogue: undefined;
   Settings: undefined;
   Licenses: undefined;
   /** `index` is the license's position in the list. */

@@ -10,7 +10,8 @@ export class DownloadError extends Error {
 
 /**
  * Every path, here and in the other services, is relative to the app's private
- * directory, whose absolute location can change between launches.
+ * directory, whose absolute location can change between launches. On a full
+ * disk, a write rejects with a `MediaError` whose code is `disk_full`.
  */
 export interface FileStore {
   /** Returns a URI that `Image` can load. */
@@ -24,6 +25,8 @@ export interface FileStore {
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** An atomic rename, with the preconditions of `copyFile`. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** The file's directory must exist. */
+  writeBase64File(path: string, base64: string): Promise<void>;
   /** Deletes a file or a directory tree; a missing path is not an error. */
   deletePath(path: string): Promise<void>;
   /** Rejects with a `DownloadError` unless a whole 200 response was written. */

@@ -13,15 +13,23 @@ import { reminderSlice } from '../reminder/reminder-slice';
 import { reportsSlice } from '../reports/reports-slice';
 import { settingsSlice } from '../settings/settings-slice';
 import { userSoundsSlice } from '../user-sounds/user-sounds-slice';
+import { generationSlice } from '../voice/generation-slice';
+import { ideasSlice } from '../voice/ideas-slice';
+import { quotaSlice } from '../voice/quota-slice';
+import { scriptsSlice } from '../voice/scripts-slice';
 
 const sliceReducer = combineSlices(
   billingSlice,
   catalogSlice,
   dubsSlice,
   exportSlice,
+  generationSlice,
+  ideasSlice,
   lifecycleSlice,
+  quotaSlice,
   reminderSlice,
   reportsSlice,
+  scriptsSlice,
   settingsSlice,
   soundListsSlice,
   userSoundsSlice,

@@ -28,6 +28,9 @@ import type { Services } from '../services/services';
 import { loadSettings, watchSettings } from '../settings/settings-saga';
 import { resetTemporaryDirectory } from '../storage/temporary-files';
 import { loadUserSounds } from '../user-sounds/user-sounds-saga';
+import { watchGeneration } from '../voice/generation-saga';
+import { watchIdeas } from '../voice/ideas-saga';
+import { loadQuota, watchQuota } from '../voice/quota-saga';
 import { deleteAllData, isDeletionInterrupted } from './deletion-saga';
 
 type Saga = () => SagaGenerator<unknown>;
@@ -38,6 +41,7 @@ const LOADERS: Saga[] = [
   loadDubs,
   loadEntitlement,
   loadReports,
+  loadQuota,
   loadSettings,
   loadSoundLists,
   loadUserSounds,
@@ -47,7 +51,10 @@ const WATCHERS: Saga[] = [
   watchBilling,
   watchCatalog,
   watchDubs,
+  watchGeneration,
+  watchIdeas,
   watchLifecycle,
+  watchQuota,
   watchReminder,
   watchReports,
   watchSettings,

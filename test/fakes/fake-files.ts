@@ -53,6 +53,9 @@ export function createFakeFiles(network: Network) {
       createFile(destinationPath, readFile(sourcePath));
       contents.delete(sourcePath);
     }),
+    writeBase64File: jest.fn(async (path: string, base64: string) => {
+      createFile(path, atob(base64));
+    }),
     deletePath: jest.fn(async (path: string) => {
       for (const child of listPaths()) {
         if (child === path || child.startsWith(`${path}/`)) {

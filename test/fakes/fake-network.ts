@@ -1,5 +1,6 @@
 import { MANIFEST } from '../fixtures/catalog';
 import { createFakeEmitter } from './fake-emitter';
+import { createFakeVoiceApi } from './fake-voice-api';
 
 type RouteHandler = (request: Request) => Response | Promise<Response>;
 
@@ -7,12 +8,15 @@ type RouteHandler = (request: Request) => Response | Promise<Response>;
 export function createFakeNetwork() {
   const status = createFakeEmitter<boolean>();
   let isOnline = true;
+  const voiceApi = createFakeVoiceApi();
   const routes: Record<string, RouteHandler> = {
+    ...voiceApi.routes,
     'GET /manifest': () => Response.json(MANIFEST),
     'GET /media': request => new Response(new URL(request.url).pathname),
   };
   return {
     routes,
+    voiceApi,
     apiUrl: 'http://localhost',
     fetch: jest.fn(async (request: Request) => {
       if (!isOnline) {

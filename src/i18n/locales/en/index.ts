@@ -18,6 +18,7 @@ import { soundDetail } from './sound-detail';
 import { tabs } from './tabs';
 import { teleprompter } from './teleprompter';
 import { uploads } from './uploads';
+import { voice } from './voice';
 
 export const en = {
   billing,
@@ -40,4 +41,5 @@ export const en = {
   tabs,
   teleprompter,
   uploads,
+  voice,
 };

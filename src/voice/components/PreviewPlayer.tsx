@@ -1,0 +1,70 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import React, { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { WaveformSlider } from '../../components/WaveformSlider';
+import { formatDuration } from '../../i18n/format-duration';
+import { useSoundPlayback } from '../../playback/use-sound-playback';
+import { Teleprompter } from '../../teleprompter/Teleprompter';
+import { showToast } from '../../toast/show-toast';
+import type { UserSoundDraft } from '../../user-sounds/user-sound';
+
+interface PreviewPlayerProps {
+  draft: UserSoundDraft;
+}
+
+/** Plays a generated sound at once, with its words on the teleprompter. */
+export function PreviewPlayer({
+  draft: { temporaryPath, durationMs, transcript, waveformPeaks },
+}: PreviewPlayerProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { player, status, positionMs, play, pause, seek } = useSoundPlayback({
+    path: temporaryPath,
+    durationMs,
+    onError: () => showToast('error', t('voice.playbackFailed')),
+  });
+  const isPlaying = status === 'playing';
+
+  useEffect(play, [play]);
+
+  return (
+    <>
+      {player}
+      <View className="-mx-5 grow justify-center py-2">
+        <Teleprompter
+          transcript={transcript}
+          waveformPeaks={waveformPeaks}
+          durationMs={durationMs}
+          positionMs={positionMs}
+        />
+      </View>
+      <Card className="flex-row items-center gap-3 p-3.5">
+        <IconButton
+          icon={isPlaying ? Pause : Play}
+          label={t(isPlaying ? 'common.pause' : 'common.play')}
+          variant="inverse"
+          size="large"
+          isFilled
+          onPress={isPlaying ? pause : play}
+        />
+        <View className="flex-1">
+          <WaveformSlider
+            peaks={waveformPeaks}
+            height={44}
+            playedColor="primary-text"
+            positionMs={positionMs}
+            durationMs={durationMs}
+            onSeek={seek}
+          />
+        </View>
+        <Text variant="detail" color="muted">
+          {formatDuration(durationMs)}
+        </Text>
+      </Card>
+    </>
+  );
+}
