@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 export interface ButtonProps {
   label: string;
+  /** Replaces `label` for a screen reader, where several buttons share one label. */
+  accessibleName?: string;
   onPress(): void;
   icon?: LucideIcon;
   variant?: SurfaceVariant;
@@ -19,6 +21,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibleName = label,
   onPress,
   icon,
   variant = 'primary',
@@ -32,7 +35,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibleName}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}

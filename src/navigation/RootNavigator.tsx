@@ -12,6 +12,7 @@ import { DialogueScreen } from '../screens/dialogue/DialogueScreen';
 import { DubPlayerScreen } from '../screens/dub-player/DubPlayerScreen';
 import { LicensesScreen } from '../screens/licenses/LicensesScreen';
 import { LicenseTextScreen } from '../screens/licenses/LicenseTextScreen';
+import { ImportSoundScreen } from '../screens/import-sound/ImportSoundScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ResultScreen } from '../screens/result/ResultScreen';
@@ -64,6 +65,11 @@ export function RootNavigator(): React.JSX.Element | null {
               options={{ gestureEnabled: false }}
             />
             <Stack.Screen name="Upload" component={UploadScreen} />
+            <Stack.Screen
+              name="ImportSound"
+              component={ImportSoundScreen}
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen name="DubPlayer" component={DubPlayerScreen} />
             <Stack.Screen name="VoiceStudio" component={VoiceStudioScreen} />
             <Stack.Screen name="Dialogue" component={DialogueScreen} />

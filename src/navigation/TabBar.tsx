@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
@@ -13,6 +14,7 @@ import type { TabParamList } from './routes';
 const TABS = {
   Home: { icon: House, labelKey: 'tabs.home' },
   Library: { icon: LibraryBig, labelKey: 'tabs.library' },
+  MySounds: { icon: AudioLines, labelKey: 'tabs.mySounds' },
   MyDubs: { icon: Clapperboard, labelKey: 'tabs.myDubs' },
 } as const satisfies Record<
   keyof TabParamList,

@@ -7,6 +7,7 @@ import { useReminderNavigation } from '../reminder/use-reminder-navigation';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MyDubsScreen } from '../screens/my-dubs/MyDubsScreen';
+import { MySoundsScreen } from '../screens/my-sounds/MySoundsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -25,6 +26,7 @@ export function TabNavigator(): React.JSX.Element {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="MySounds" component={MySoundsScreen} />
       <Tabs.Screen name="MyDubs" component={MyDubsScreen} />
     </Tabs.Navigator>
   );

@@ -8,6 +8,7 @@ export type TabParamList = {
   Home: undefined;
   /** Passing `mood` resets the search and the other filters. */
   Library: { mood: SoundMood | null } | undefined;
+  MySounds: undefined;
   MyDubs: undefined;
 };
 
@@ -21,6 +22,7 @@ export type StackParamList = {
   /** `isAdjusting` marks a saved dub that was opened from its player. */
   Result: { dubId: string; isAdjusting?: boolean };
   DubPlayer: { dubId: string };
+  ImportSound: undefined;
   SoundDetail: { soundId: string };
   VoiceStudio: undefined;
   Dialogue: undefined;

@@ -4,9 +4,11 @@ import { common } from './common';
 import { crash } from './crash';
 import { dubs } from './dubs';
 import { home } from './home';
+import { importSound } from './import-sound';
 import { library } from './library';
 import { looks } from './looks';
 import { myDubs } from './my-dubs';
+import { mySounds } from './my-sounds';
 import { onboarding } from './onboarding';
 import { reminder } from './reminder';
 import { reports } from './reports';
@@ -27,9 +29,11 @@ export const en = {
   crash,
   dubs,
   home,
+  importSound,
   library,
   looks,
   myDubs,
+  mySounds,
   onboarding,
   reminder,
   reports,

@@ -1,0 +1,57 @@
+import React, { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { Waveform } from '../../../components/Waveform';
+import type { ImportWindow } from '../../../user-sounds/import-window';
+
+const DRAG_THRESHOLD = 4;
+
+interface WindowDetailProps {
+  peaks: number[];
+  window: ImportWindow;
+  positionMs: SharedValue<number>;
+  height: number;
+  onMove(startMs: number): void;
+}
+
+/** The window at full width. Its waveform follows a drag, which moves the window finely. */
+export function WindowDetail({
+  peaks,
+  window,
+  positionMs,
+  height,
+  onMove,
+}: WindowDetailProps): React.JSX.Element {
+  const [width, setWidth] = useState(1);
+  const dragStartMsRef = useRef(0);
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onBegin(() => {
+      dragStartMsRef.current = window.startMs;
+    })
+    .onUpdate(({ translationX }) =>
+      onMove(
+        dragStartMsRef.current - (translationX / width) * window.durationMs,
+      ),
+    );
+  return (
+    <GestureDetector gesture={pan}>
+      <View
+        collapsable={false}
+        className="py-1.5"
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        <Waveform
+          peaks={peaks}
+          height={height}
+          positionMs={positionMs}
+          durationMs={window.durationMs}
+          playedColor="primary-text"
+          hasPlayhead
+        />
+      </View>
+    </GestureDetector>
+  );
+}

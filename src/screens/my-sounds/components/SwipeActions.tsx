@@ -1,0 +1,93 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import React, { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from '../../../components/Icon';
+import { SURFACES } from '../../../components/surface-variants';
+import { Text } from '../../../components/Text';
+
+const ACTIONS = [
+  {
+    name: 'rename',
+    icon: Pencil,
+    labelKey: 'mySounds.rename',
+    surface: SURFACES.secondary,
+  },
+  {
+    name: 'delete',
+    icon: Trash,
+    labelKey: 'common.delete',
+    surface: SURFACES.destructive,
+  },
+] as const;
+
+interface SwipeActionsProps {
+  /** The list's open row, which closes when another one opens. */
+  openRowRef: React.RefObject<SwipeableMethods | null>;
+  onAction(name: 'rename' | 'delete'): void;
+  children: React.ReactNode;
+}
+
+/** Reveals Rename and Delete at the row's end. */
+export function SwipeActions({
+  openRowRef,
+  onAction,
+  children,
+}: SwipeActionsProps): React.JSX.Element {
+  const { t, i18n } = useTranslation();
+  const rowRef = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const renderActions = (): React.JSX.Element => (
+    <View aria-hidden={!isOpen} className="flex-row">
+      {ACTIONS.map(({ name, icon, labelKey, surface }) => (
+        <Pressable
+          key={name}
+          role="button"
+          tabIndex={isOpen ? 0 : -1}
+          onPress={() => {
+            rowRef.current?.close();
+            onAction(name);
+          }}
+          className={`min-w-[76px] items-center justify-center gap-1 px-2 active:opacity-70 ${surface.backgroundClass}`}
+        >
+          <Icon icon={icon} size={20} color={surface.contentColor} />
+          <Text
+            variant="caption"
+            color={surface.contentColor}
+            maxFontSizeMultiplier={1.3}
+          >
+            {t(labelKey)}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+
+  function handleOpen(): void {
+    if (!isOpen && openRowRef.current !== rowRef.current) {
+      openRowRef.current?.close();
+    }
+    openRowRef.current = rowRef.current;
+    setIsOpen(true);
+  }
+
+  const isRightToLeft = i18n.dir() === 'rtl';
+  return (
+    <Swipeable
+      ref={rowRef}
+      renderLeftActions={isRightToLeft ? renderActions : undefined}
+      renderRightActions={isRightToLeft ? undefined : renderActions}
+      overshootLeft={false}
+      overshootRight={false}
+      onSwipeableWillOpen={handleOpen}
+      onSwipeableWillClose={() => setIsOpen(false)}
+    >
+      <View className="bg-background pe-2 ps-5">{children}</View>
+    </Swipeable>
+  );
+}
