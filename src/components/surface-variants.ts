@@ -10,7 +10,6 @@ export const SURFACES = {
   primary: { backgroundClass: 'bg-primary', contentColor: 'white' },
   secondary: { backgroundClass: 'bg-control', contentColor: 'foreground' },
   inverse: { backgroundClass: 'bg-foreground', contentColor: 'background' },
-  pro: { backgroundClass: 'bg-pro', contentColor: 'background' },
   white: { backgroundClass: 'bg-white', contentColor: 'ink' },
   overlay: { backgroundClass: 'bg-scrim/50', contentColor: 'white' },
   destructive: {
