@@ -12,7 +12,7 @@ const FONT_DIRECTORY = 'assets/fonts';
 const LICENSE_FILE_NAME = /^(licen[cs]e|copying|notice)/i;
 /** Gradle links these, so no npm package carries their license. */
 const APACHE_ANDROID_LIBRARIES = [
-  'Android Jetpack (AndroidX, CameraX, Media3)',
+  'AndroidX, CameraX and Media3',
   'Kotlin and kotlinx.coroutines',
   'OkHttp and Okio',
 ];

@@ -53,6 +53,7 @@ it('deletes nothing after the first confirmation alone', async () => {
 
   await press('Delete all my data');
   await press('Continue');
+  await press('Keep my data');
   await relaunchApp(services);
 
   expect(screen.getByRole('button', { name: 'Dub it' })).toBeVisible();

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   subscription: {
     title: 'Lipcue Pro',
-    invitation: 'Every sound, AI voices and your own audio',
+    invitation: 'Every sound, plus AI voices',
     getPro: 'Get Pro',
     manage: 'Manage',
     plan: { monthly: 'Monthly', yearly: 'Yearly' },
@@ -50,7 +50,8 @@ export const settings = {
     continue: 'Continue',
     finalTitle: 'This can’t be undone',
     finalMessage:
-      'Your dubs and sounds exist only on this phone. Once they’re deleted, nobody can bring them back.',
+      'Your dubs and sounds exist only on this phone. Nobody can bring them back.',
+    keep: 'Keep my data',
     confirm: 'Delete everything',
     inProgress: 'Deleting your data…',
     done: 'All your data was deleted.',

@@ -6,6 +6,7 @@ import { ActionSheet } from '../../../components/ActionSheet';
 import { deletionRequested } from '../../../lifecycle/lifecycle-slice';
 import { ButtonRow } from '../components/ButtonRow';
 import { DeletionSummary } from '../components/DeletionSummary';
+import { FinalWarningSheet } from '../components/FinalWarningSheet';
 import { SettingsGroup } from '../components/SettingsGroup';
 
 export function DataSection(): React.JSX.Element {
@@ -36,19 +37,10 @@ export function DataSection(): React.JSX.Element {
       >
         <DeletionSummary />
       </ActionSheet>
-      <ActionSheet
+      <FinalWarningSheet
         isOpen={isWarningOpen}
         onClose={() => setIsWarningOpen(false)}
-        title={t('settings.deletion.finalTitle')}
-        message={t('settings.deletion.finalMessage')}
-        actions={[
-          {
-            label: t('settings.deletion.confirm'),
-            icon: Trash,
-            variant: 'destructive',
-            onPress: () => dispatch(deletionRequested()),
-          },
-        ]}
+        onConfirm={() => dispatch(deletionRequested())}
       />
     </SettingsGroup>
   );
