@@ -11,7 +11,7 @@ import { createLogger } from '../src/logger.js';
 import { runCommand } from '../src/run-command.js';
 import { startServer } from '../src/start-server.js';
 import { createDevelopmentSchedule } from './create-development-schedule.js';
-import { STAND_IN_VOICE_BACKEND } from './stand-in-voice-backend.js';
+import { VOICE_BACKENDS } from './voice-backends.js';
 
 const developmentEnvironmentSchema = serverEnvironmentSchema.extend({
   VOICE_BACKEND: z
@@ -39,9 +39,7 @@ await runCommand(async () => {
   const port = await startServer(
     environment,
     createLogger(environment.LOG_LEVEL),
-    environment.VOICE_BACKEND === 'stand-in'
-      ? STAND_IN_VOICE_BACKEND
-      : undefined,
+    VOICE_BACKENDS[environment.VOICE_BACKEND],
   );
   console.log(`API ready at http://localhost:${port}`);
 });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createDevelopmentSchedule } from '../dev/create-development-schedule.js';
 import type { Manifest } from '../src/catalog/sound-schema.js';
-import { SERVER_ENVIRONMENT, startProcess } from './support/start-process.js';
+import { startDevelopmentServer } from './support/start-process.js';
 import { createTestDatabase } from './support/test-app.js';
 
 const SOUNDS = [
@@ -38,16 +38,12 @@ describe('createDevelopmentSchedule', () => {
 describe('the development entry', () => {
   it('features a Pro sound today, given an empty database and no signing secret', async () => {
     const { url } = await createTestDatabase();
-    const server = startProcess(['dev/main.ts'], {
-      ...SERVER_ENVIRONMENT,
+    const origin = await startDevelopmentServer({
       DATABASE_URL: url,
       MEDIA_SIGNING_SECRET: '',
     });
-    const [, port] = await server.waitForOutput(
-      /^API ready at http:\/\/localhost:(\d+)\n/,
-    );
 
-    const response = await fetch(`http://127.0.0.1:${port}/manifest`);
+    const response = await fetch(`${origin}/manifest`);
 
     const { sounds, schedule } = (await response.json()) as Manifest;
     const today = new Date().toISOString().slice(0, 10);

@@ -29,7 +29,7 @@ export function createPcmFromInt16(
     samples.set(chunk, offset);
     offset += chunk.length;
   }
-  return { samples: samples.map(sample => sample / 32768), sampleRate };
+  return { samples: scaleInPlace(samples, 1 / 32768), sampleRate };
 }
 
 export function slicePcm(pcm: Pcm, startMs: number, endMs: number): Pcm {
@@ -42,7 +42,15 @@ export function slicePcm(pcm: Pcm, startMs: number, endMs: number): Pcm {
 
 export function applyGain(pcm: Pcm, gainDb: number): Pcm {
   const gain = 10 ** (gainDb / 20);
-  return { ...pcm, samples: pcm.samples.map(sample => sample * gain) };
+  return { ...pcm, samples: scaleInPlace(pcm.samples.slice(), gain) };
+}
+
+/** An indexed loop is several times faster than `map` on a typed array. */
+function scaleInPlace(samples: Float32Array, gain: number): Float32Array {
+  for (let index = 0; index < samples.length; index++) {
+    samples[index]! *= gain;
+  }
+  return samples;
 }
 
 /** Multiplies each sample by the linear gain that `getGain` returns for its position. */

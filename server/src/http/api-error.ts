@@ -12,6 +12,7 @@ const STATUS_BY_CODE = {
   range_not_satisfiable: 416,
   idempotency_key_reused: 422,
   nothing_to_say: 422,
+  speech_too_long: 422,
   quota_exceeded: 429,
   rate_limited: 429,
   internal_error: 500,

@@ -58,7 +58,11 @@ async function getPhoneNamesByWord(words: string[]): Promise<string[][]> {
     .map(word => `${word.replace(/[.,!?:;']+(?= |$)/g, '')}\n\n`)
     .join('');
   const output = await runFlite(
-    ['-voice', 'kal', '-ps', '-f', 'file', '-o', 'none'],
+    [
+      ...['-voice', 'kal', '-ps', '-f', 'file', '-o', 'none'],
+      // Flite synthesizes the audio that it discards, so it is kept short.
+      ...['--setf', 'duration_stretch=0.1'],
+    ],
     new File(new TextEncoder().encode(text)),
   );
   const lines = output.split('\n');

@@ -19,7 +19,7 @@ export interface SynthesizedSpeech extends MasteredAudio {
 
 /** Arguments and results are plain data, so they can be posted to and from a worker thread. */
 export interface SpeechSynthesizer {
-  /** Speaks one or more turns in order. Rejects with NothingToSayError. */
+  /** Speaks one or more turns in order. Rejects with NothingToSayError or SpeechTooLongError. */
   synthesize(turns: SpeechTurn[]): Promise<SynthesizedSpeech>;
 }
 
@@ -27,5 +27,12 @@ export interface SpeechSynthesizer {
 export class NothingToSayError extends Error {
   constructor(readonly turnIndex: number) {
     super(`turns[${turnIndex}].text has no word or number that can be spoken`);
+  }
+}
+
+/** The turns take too long to say, as hundreds of digits do. */
+export class SpeechTooLongError extends Error {
+  constructor(maxDurationMs: number) {
+    super(`The turns would last more than ${maxDurationMs} ms`);
   }
 }

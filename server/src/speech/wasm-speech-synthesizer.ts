@@ -7,11 +7,14 @@ import {
 import { speakWords } from './speak-words.js';
 import {
   NothingToSayError,
+  SpeechTooLongError,
   type SpeechSynthesizer,
 } from './speech-synthesizer.js';
 import { splitWords } from './split-words.js';
 
 const SAMPLE_RATE = 24000;
+/** 600 characters of Japanese in the slowest voice and mood last about 150 s. */
+const MAX_SPOKEN_MS = 200_000;
 
 /**
  * Synthesizes with Flite, eSpeak NG and FFmpeg, which load on first use. It
@@ -20,11 +23,16 @@ const SAMPLE_RATE = 24000;
 export const wasmSpeechSynthesizer: SpeechSynthesizer = {
   async synthesize(turns) {
     const lines = [];
+    let spokenMs = 0;
     for (const [turnIndex, turn] of turns.entries()) {
       const words = await splitWords(turn.text, turn.language);
       const speech = await speakWords(words, turn, SAMPLE_RATE);
       if (!speech) {
         throw new NothingToSayError(turnIndex);
+      }
+      spokenMs += speech.words.at(-1)!.endMs;
+      if (spokenMs > MAX_SPOKEN_MS) {
+        throw new SpeechTooLongError(MAX_SPOKEN_MS);
       }
       const isLastTurn = turnIndex === turns.length - 1;
       lines.push({ speech, pauseMs: isLastTurn ? 0 : DEFAULT_PAUSE_MS });

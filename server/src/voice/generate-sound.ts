@@ -1,18 +1,15 @@
 import type { Context } from 'hono';
 import { computeSha256 } from '../compute-sha256.js';
 import type { Database } from '../database/database.js';
-import { ApiError } from '../http/api-error.js';
 import { getInstallId } from '../http/install-id.js';
 import {
   chargeQuota,
   checkQuota,
   type Charge,
 } from '../quota/quota-queries.js';
-import {
-  NothingToSayError,
-  type SpeechSynthesizer,
-  type SpeechTurn,
-  type SynthesizedSpeech,
+import type {
+  SpeechSynthesizer,
+  SpeechTurn,
 } from '../speech/speech-synthesizer.js';
 import type { GeneratedSound } from './voice-schema.js';
 
@@ -36,7 +33,7 @@ export async function generateSound(
     requestHash: computeSha256(JSON.stringify(turns)),
   };
   await checkQuota(database, charge, new Date(getTime()));
-  const { audio, ...speech } = await synthesizeTurns(speechSynthesizer, turns);
+  const { audio, ...speech } = await speechSynthesizer.synthesize(turns);
   const quota = await chargeQuota(
     database,
     charge,
@@ -48,22 +45,4 @@ export async function generateSound(
     ...speech,
     quota,
   };
-}
-
-async function synthesizeTurns(
-  synthesizer: SpeechSynthesizer,
-  turns: SpeechTurn[],
-): Promise<SynthesizedSpeech> {
-  try {
-    return await synthesizer.synthesize(turns);
-  } catch (error) {
-    if (error instanceof NothingToSayError) {
-      throw new ApiError(
-        'nothing_to_say',
-        'The text has no word or number that can be spoken.',
-        { turnIndex: error.turnIndex },
-      );
-    }
-    throw error;
-  }
 }

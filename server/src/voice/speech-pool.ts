@@ -1,12 +1,11 @@
 import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 import { ApiError } from '../http/api-error.js';
-import {
-  NothingToSayError,
-  type SpeechSynthesizer,
-  type SpeechTurn,
+import type {
+  SpeechSynthesizer,
+  SpeechTurn,
 } from '../speech/speech-synthesizer.js';
-import type { SpeechTaskResult } from './speech-task.js';
+import type { SpeechTaskInput, SpeechTaskResult } from './speech-task.js';
 
 /** Shorter than the app's 15 s request timeout. */
 const DEFAULT_TIMEOUT_MS = 12_000;
@@ -26,7 +25,7 @@ export interface SpeechPool extends SpeechSynthesizer {
   close(): Promise<void>;
 }
 
-/** Synthesizes in worker threads. A worker that exceeds the timeout is terminated and replaced. */
+/** Synthesizes in worker threads. A worker that exceeds the timeout is terminated and replaced. Refusals are ApiErrors. */
 export function createSpeechPool({
   workerUrl,
   workerCount,
@@ -34,7 +33,7 @@ export function createSpeechPool({
   timeoutMs = DEFAULT_TIMEOUT_MS,
   logger,
 }: SpeechPoolOptions): SpeechPool {
-  const pool = new Piscina<SpeechTurn[], SpeechTaskResult>({
+  const pool = new Piscina<SpeechTaskInput, SpeechTaskResult>({
     filename: workerUrl,
     minThreads: workerCount,
     maxThreads: workerCount,
@@ -50,9 +49,10 @@ export function createSpeechPool({
       throw new ApiError('overloaded', 'The speech queue is full.');
     }
     const signal = AbortSignal.timeout(timeoutMs);
+    const latestStartTime = Date.now() + timeoutMs / 2;
     pendingCount++;
     try {
-      return await pool.run(turns, { signal });
+      return await pool.run({ turns, latestStartTime }, { signal });
     } catch (error) {
       throw signal.aborted
         ? new ApiError(
@@ -68,8 +68,8 @@ export function createSpeechPool({
   return {
     async synthesize(turns) {
       const result = await runTask(turns);
-      if ('silentTurnIndex' in result) {
-        throw new NothingToSayError(result.silentTurnIndex);
+      if ('code' in result) {
+        throw new ApiError(result.code, result.message, result.details);
       }
       return result.speech;
     },

@@ -31,7 +31,7 @@ const GENERATION_RESPONSES = {
   ...BODY_ERROR_RESPONSES,
   ...INSTALL_ERROR_RESPONSES,
   422: describeJsonResponse(
-    '`nothing_to_say`, or `idempotency_key_reused` for a key that was charged for another request.',
+    '`nothing_to_say`, `speech_too_long` beyond 200 s, or `idempotency_key_reused` for a key that was charged for another request.',
     z.union([nothingToSayErrorSchema, apiErrorSchema]),
   ),
   429: describeJsonResponse(

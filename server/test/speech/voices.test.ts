@@ -46,6 +46,15 @@ function listSimilarPairs(measurements: Measurement[]) {
 describe.each([
   ['en', 'Our lemon ran away with the money.'],
   ['es', 'Ahora mi limón se va con el dinero.'],
+  ['fr', 'Alors mon melon a volé la monnaie.'],
+  ['de', 'Oma will die Melone nie bezahlen.'],
+  ['pt', 'Agora meu limão levou o dinheiro.'],
+  ['ja', 'あのレモンがお金を持って逃げた。'],
+  ['ko', '우리 레몬이 돈을 들고 달아났어요.'],
+  ['ar', 'أَيْنَ ذَهَبَ اللَّيْمُونُ بِالْمَالِ.'],
+  ['hi', 'आज हमारा नींबू माल लेकर भाग गया।'],
+  ['id', 'Ayam kami lari membawa uangnya.'],
+  ['tr', 'Onun limonu parayı alıp gelmedi.'],
 ] as const)('in %s', (language, text) => {
   const voices: Measurement[] = [];
   const moods: Measurement[] = [];

@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { onTestFinished, vi } from 'vitest';
 
-const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+export const SERVER_DIRECTORY = fileURLToPath(
+  new URL('../..', import.meta.url),
+);
 
 export const SERVER_ENVIRONMENT = {
   HOST: '127.0.0.1',
@@ -17,8 +19,16 @@ export function startProcess(
   args: string[],
   environment: Record<string, string>,
 ) {
-  const child = spawn(process.execPath, ['--import', 'tsx', ...args], {
-    cwd: SERVER_DIRECTORY,
+  return startNode(['--import', 'tsx', ...args], environment, SERVER_DIRECTORY);
+}
+
+export function startNode(
+  args: string[],
+  environment: Record<string, string>,
+  workingDirectory: string,
+) {
+  const child = spawn(process.execPath, args, {
+    cwd: workingDirectory,
     // DATABASE_URL is cleared, so that no process reaches the developer's data.
     env: { ...process.env, DATABASE_URL: '', ...environment },
   });
@@ -39,4 +49,18 @@ export function startProcess(
   }
 
   return { child, result, waitForOutput };
+}
+
+/** Starts the development entry, and returns its origin. */
+export async function startDevelopmentServer(
+  environment: Record<string, string>,
+) {
+  const server = startProcess(['dev/main.ts'], {
+    ...SERVER_ENVIRONMENT,
+    ...environment,
+  });
+  const [, port] = await server.waitForOutput(
+    /^API ready at http:\/\/localhost:(\d+)\n/,
+  );
+  return `http://127.0.0.1:${port}`;
 }

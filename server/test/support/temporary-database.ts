@@ -21,17 +21,23 @@ export async function createTemporaryDatabase() {
     }
   }
 
+  async function endConnections(timeoutMs: number) {
+    await runStatement(`alter database ${name} allow_connections false`);
+    await runStatement(
+      `select pg_terminate_backend(pid, ${timeoutMs}) from pg_stat_activity where datname = '${name}' and usename = current_user`,
+    );
+  }
+
   await runStatement(`create database ${name}`);
   return {
     url: url.href,
-    drop: () => runStatement(`drop database ${name} with (force)`),
-    /** Ends this database's connections and refuses new ones, as a restart does. */
-    async startOutage() {
-      await runStatement(`alter database ${name} allow_connections false`);
-      await runStatement(
-        `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}' and usename = current_user`,
-      );
+    async drop() {
+      // "with (force)" fails for an ordinary role while autovacuum is connected.
+      await endConnections(0);
+      await runStatement(`drop database ${name}`);
     },
+    /** Ends this database's connections and refuses new ones, as a restart does. */
+    startOutage: () => endConnections(5000),
     endOutage: () =>
       runStatement(`alter database ${name} allow_connections true`),
   };

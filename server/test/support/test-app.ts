@@ -8,6 +8,7 @@ import { closeDatabase, createDatabase } from '../../src/database/database.js';
 import { migrateDatabase } from '../../src/database/migrate-database.js';
 import { pickIdeas } from '../../src/ideas/pick-ideas.js';
 import { createLogger } from '../../src/logger.js';
+import { createApiClient } from './api-client.js';
 import { writeCatalog } from './catalog-fixture.js';
 import { createTemporaryDatabase } from './temporary-database.js';
 
@@ -46,6 +47,17 @@ export async function createTestApp(overrides: Partial<AppDependencies> = {}) {
     timeMs += durationMs;
   }
 
+  function setTime(isoTime: string) {
+    timeMs = Date.parse(isoTime);
+  }
+
+  /** Creates a new install whose socket has `remoteAddress`. */
+  function createClient(remoteAddress = '192.0.2.1') {
+    return createApiClient((path, init) =>
+      app.request(path, init, { incoming: { socket: { remoteAddress } } }),
+    );
+  }
+
   /** Publishes a catalog, and lets the manifest's one-second revalidation interval pass. */
   async function publish(...fixture: Parameters<typeof writeCatalog>) {
     await publishCatalog(
@@ -69,6 +81,9 @@ export async function createTestApp(overrides: Partial<AppDependencies> = {}) {
     databaseUrl: url,
     logLines,
     advanceTime,
+    setTime,
+    createClient,
+    client: createClient(),
     publish,
     getManifest,
     getFirstSound,
