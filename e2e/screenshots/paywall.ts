@@ -28,6 +28,9 @@ test('paywall and its purchase outcomes', async ({
 
   await app.pressButton('Continue');
   await expect(page.getByText('The purchase didn’t go through')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Terms' })).toBeInViewport({
+    ratio: 1,
+  });
   await saveScreenshot('paywall-failed');
 
   await app.setSwitch('purchase', 'pending');

@@ -10,11 +10,13 @@ import {
   selectIsRestoring,
   selectPurchaseStatus,
 } from '../../billing/billing-slice';
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { PaywallBackdrop } from './components/PaywallBackdrop';
+import { useIsCompact } from './hooks/use-paywall-layout';
 import { OfferSection } from './sections/OfferSection';
 import { SuccessSection } from './sections/SuccessSection';
 
@@ -23,6 +25,7 @@ export function PaywallScreen({
 }: StackScreenProps<'Paywall'>): React.JSX.Element {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const isCompact = useIsCompact();
   const isPro = useSelector(selectIsPro);
   const isRestoring = useSelector(selectIsRestoring);
   const purchaseStatus = useSelector(selectPurchaseStatus);
@@ -40,6 +43,9 @@ export function PaywallScreen({
           variant="overlay"
           onPress={navigation.goBack}
         />
+        {isCompact && !isPro && (
+          <Badge label={t('paywall.badge')} variant="pro" />
+        )}
         {!isPro && (
           <Button
             label={t('paywall.restore')}

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { useIsCompact } from '../hooks/use-is-compact';
+import { useIsCompact } from '../hooks/use-paywall-layout';
 
 const BENEFITS = [
   { id: 'library', icon: Library },

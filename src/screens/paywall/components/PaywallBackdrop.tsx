@@ -10,22 +10,24 @@ const [START_COLOR, END_COLOR] = TEXT_SAFE_GRADIENTS.dramatic;
 export function PaywallBackdrop(): React.JSX.Element {
   const { background } = usePalette();
   return (
-    <View className="h-[58%]">
-      <Gradient
-        direction="diagonal"
-        stops={[
-          { offset: 0, color: START_COLOR },
-          { offset: 0.7, color: END_COLOR },
-        ]}
-      />
+    <>
+      <View className="h-[58%]">
+        <Gradient
+          direction="diagonal"
+          stops={[
+            { offset: 0, color: START_COLOR },
+            { offset: 0.7, color: END_COLOR },
+          ]}
+        />
+      </View>
       <Gradient
         stops={[
           { offset: 0, color: background, opacity: 0.05 },
-          { offset: 0.4, color: background, opacity: 0.4 },
-          { offset: 0.75, color: background, opacity: 0.86 },
-          { offset: 0.98, color: background },
+          { offset: 0.23, color: background, opacity: 0.4 },
+          { offset: 0.43, color: background, opacity: 0.86 },
+          { offset: 0.57, color: background },
         ]}
       />
-    </View>
+    </>
   );
 }

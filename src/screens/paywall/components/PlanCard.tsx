@@ -7,6 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { Plan } from '../../../services/billing';
+import { usePlanHeightClass } from '../hooks/use-paywall-layout';
 
 interface PlanCardProps {
   plan: Plan;
@@ -24,6 +25,7 @@ export function PlanCard({
   onPress,
 }: PlanCardProps): React.JSX.Element {
   const { t, i18n } = useTranslation();
+  const heightClass = usePlanHeightClass();
   const percentFormat = new Intl.NumberFormat(i18n.language, {
     style: 'percent',
   });
@@ -33,7 +35,7 @@ export function PlanCard({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-[70px] flex-row items-center gap-3 rounded-card border-2 bg-card px-4 py-2 active:opacity-70 ${
+      className={`flex-row items-center gap-3 rounded-card border-2 bg-card px-4 py-1 active:opacity-70 ${heightClass} ${
         isSelected ? 'border-primary' : 'border-card'
       } ${isDisabled && !isSelected ? 'opacity-40' : ''}`}
     >

@@ -5,9 +5,11 @@ import { Card } from '../../../components/Card';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { PLAN_IDS } from '../../../services/billing';
+import { usePlanHeightClass } from '../hooks/use-paywall-layout';
 
 export function PlansSkeleton(): React.JSX.Element {
   const { t } = useTranslation();
+  const heightClass = usePlanHeightClass();
   return (
     <>
       <Skeleton>
@@ -15,7 +17,7 @@ export function PlansSkeleton(): React.JSX.Element {
           {PLAN_IDS.map(planId => (
             <Card
               key={planId}
-              className="h-[70px] flex-row items-center gap-3 px-[18px]"
+              className={`flex-row items-center gap-3 px-[18px] ${heightClass}`}
             >
               <View className="h-6 w-6 rounded-full bg-control" />
               <View className="gap-2">

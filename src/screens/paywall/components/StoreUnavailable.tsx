@@ -17,7 +17,7 @@ export function StoreUnavailable(): React.JSX.Element {
       <Card
         role="alert"
         accessible
-        className="min-h-[150px] items-center justify-center gap-1 px-5 py-4"
+        className="items-center justify-center gap-1 px-5 py-5"
       >
         <Icon icon={CloudOff} size={28} color="muted" />
         <Text variant="strong" className="mt-1 text-center">

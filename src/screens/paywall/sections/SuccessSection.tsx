@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { BenefitList } from '../components/BenefitList';
-import { useIsCompact } from '../hooks/use-is-compact';
+import { useIsCompact } from '../hooks/use-paywall-layout';
 
 interface SuccessSectionProps {
   onContinue(): void;
