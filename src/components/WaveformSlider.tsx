@@ -4,13 +4,12 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
   clamp,
-  useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { formatDuration } from '../i18n/format-duration';
+import { usePositionStep } from '../playback/use-position-step';
 import { Waveform, type WaveformProps } from './Waveform';
 
 const STEP_MS = 1000;
@@ -33,18 +32,10 @@ export function WaveformSlider({
 }: WaveformSliderProps): React.JSX.Element {
   const { t } = useTranslation();
   const [width, setWidth] = useState(1);
-  const [stepIndex, setStepIndex] = useState(0);
+  const stepIndex = usePositionStep(positionMs, STEP_MS);
   const dragPositionMs = useSharedValue<number | null>(null);
   const displayedPositionMs = useDerivedValue(
     () => dragPositionMs.get() ?? positionMs.get(),
-  );
-  useAnimatedReaction(
-    () => Math.floor(positionMs.get() / STEP_MS),
-    (index, previousIndex) => {
-      if (index !== previousIndex) {
-        scheduleOnRN(setStepIndex, index);
-      }
-    },
   );
 
   const getPositionMs = (x: number): number =>

@@ -38,13 +38,22 @@ interface PlayRequest {
   startPositionMs?: number;
 }
 
-/** Previews library sounds with one player. Call it once for a whole screen or list. */
-export function useSoundPreview(): SoundPreview {
+/**
+ * Previews library sounds with one player. Call it once for a whole screen or list.
+ * A sound stops when `isListed` rejects it, since its pause button is gone.
+ */
+export function useSoundPreview(
+  isListed?: (sound: Sound) => boolean,
+): SoundPreview {
   const { t } = useTranslation();
   const { device } = useServices();
   const dispatch = useDispatch();
   const [currentSound, setCurrentSound] = useState<Sound | null>(null);
   const [request, setRequest] = useState<PlayRequest | null>(null);
+  if (currentSound && isListed?.(currentSound) === false) {
+    setCurrentSound(null);
+    setRequest(null);
+  }
   const audioStatus = useSelector(
     (state: CatalogRootState) =>
       currentSound && selectAudioStatus(state, currentSound),

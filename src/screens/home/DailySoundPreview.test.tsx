@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { advanceTime, launchToHome, press } from '../../../test/launch-app';
+import { DownloadError } from '../../services/files';
 
 const AUDIO_PATH = 'audio-cache/the-last-slice.1.m4a';
 const PLAY = 'Play The Last Slice';
@@ -48,6 +49,18 @@ it('plays on a second try once the connection is back', async () => {
   act(() => network.setOnline(true));
   await press(PLAY);
   expect(audio.getPlayingPaths()).toEqual([AUDIO_PATH]);
+});
+
+it('asks for space when the download fills the disk', async () => {
+  const { device, files } = await launchToHome();
+  device.getFreeStorageBytes.mockResolvedValue(0);
+  files.downloadFile.mockRejectedValue(
+    new DownloadError(null, 'Write failed.'),
+  );
+  await press(PLAY);
+  expect(
+    screen.getByText('Free up some space to download this sound'),
+  ).toBeOnTheScreen();
 });
 
 it('says so when the sound cannot be played', async () => {

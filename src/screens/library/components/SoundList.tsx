@@ -25,7 +25,9 @@ export function SoundList({
   onClearFilter,
 }: SoundListProps): React.JSX.Element {
   const { matches, appliedFilter } = useFilteredSounds(filter);
-  const preview = useSoundPreview();
+  const preview = useSoundPreview(({ id }) =>
+    matches.some(({ sound }) => sound.id === id),
+  );
   const refreshControl = useCatalogRefresh();
   const listRef = useRef<FlatList<SoundMatch>>(null);
   useScrollToTop(listRef);
