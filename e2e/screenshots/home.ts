@@ -24,7 +24,7 @@ test('home', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('home');
 
   await app.setSwitch('offline', '1');
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByText('You’re offline.')).toBeVisible();
   await saveScreenshot('home-offline');
 });
 

@@ -36,7 +36,7 @@ test('library', async ({ app, page, saveScreenshot }) => {
   await page.waitForTimeout(800);
   await saveScreenshot('library');
 
-  await search(page, 'my');
+  await search(page, 'you');
   await page.waitForTimeout(500);
   await saveScreenshot('library-search');
 
@@ -66,6 +66,10 @@ test('sound detail', async ({ app, page, saveScreenshot }) => {
   await slider.click({ position: { x: width * 0.7, y: 20 } });
   await page.waitForTimeout(1500);
   await saveScreenshot('sound-detail-seek');
+
+  await app.pressButton('Back');
+  await openSound(app, page, 'Just One Bite');
+  await saveScreenshot('sound-detail-locked');
 
   await app.pressButton('Back');
   await openSound(app, page, 'Kitchen Disco');

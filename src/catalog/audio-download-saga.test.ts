@@ -112,10 +112,10 @@ it('deletes earlier versions and removed sounds at the next launch', async () =>
   const secondVersion = { ...DAILY_SOUND, version: 2 };
   await requestAudio(DAILY_SOUND);
   await requestAudio({ ...DAILY_SOUND, id: 'removed' });
-  await requestAudio(secondVersion);
   stopSagas();
   serveSounds(services, [secondVersion]);
   const refreshingLaunch = await startStore(services);
+  await refreshingLaunch.requestAudio(secondVersion);
   refreshingLaunch.stopSagas();
 
   await startStore(services);

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Sound } from '../api/types';
 import type { Language } from '../i18n/languages';
 import { selectLanguage } from '../settings/settings-slice';
-import { selectSounds } from './catalog-slice';
+import { selectDailySound, selectSounds } from './catalog-slice';
 import { getSearchTerms, normalizeSearchText } from './normalize-search-text';
 
 export interface SoundMatch {
@@ -65,7 +65,12 @@ export function searchSounds(index: SearchIndex, query: string): SoundMatch[] {
   return matchesByRank.flat();
 }
 
+/** The catalog's index, with today's sound first. */
 export const selectSearchIndex = createSelector(
-  [selectSounds, selectLanguage],
-  createSearchIndex,
+  [selectSounds, selectDailySound, selectLanguage],
+  (sounds, dailySound, language) =>
+    createSearchIndex(
+      dailySound ? [...new Set([dailySound, ...sounds])] : sounds,
+      language,
+    ),
 );

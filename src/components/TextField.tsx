@@ -7,6 +7,7 @@ const BASE_STYLE: TextStyle = {
   minHeight: 44,
   minWidth: 0,
   padding: 0,
+  outlineStyle: 'solid',
   outlineWidth: 0,
   fontFamily: 'Figtree',
   fontSize: 16,

@@ -36,12 +36,14 @@ export function PreviewCover({
           <Icon icon={icon} size={9} color="background" isFilled />
         </View>
       ) : (
-        <View className="absolute inset-0 items-center justify-center rounded-[15px] bg-scrim/80">
-          {isLoading ? (
-            <Spinner color="white" />
-          ) : (
-            <Icon icon={icon} color="white" isFilled />
-          )}
+        <View className="absolute inset-0 items-center justify-center">
+          <View className="h-9 w-9 items-center justify-center rounded-full bg-white">
+            {isLoading ? (
+              <Spinner color="ink" />
+            ) : (
+              <Icon icon={icon} size={16} color="ink" isFilled />
+            )}
+          </View>
         </View>
       )}
     </Pressable>

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  createLibraryServices,
   getRowTitles,
   launchToSoundDetail,
 } from '../../../test/browse-library';
-import { DAILY_SOUND } from '../../../test/fixtures/catalog';
+import { createSound, DAILY_SOUND } from '../../../test/fixtures/catalog';
 import { advanceTime, press, serveSounds } from '../../../test/launch-app';
 
 const PAYWALL_TEXT = 'The whole sound library';
@@ -29,8 +30,15 @@ it('plays from the position chosen on the waveform', async () => {
   fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  await advanceTime(100);
-  expect(audio.playbacks.at(-1)?.startPositionMs).toBe(1000);
+  await advanceTime(400);
+  expect(audio.getPlayingPaths()).toEqual(['audio-cache/monday-again.1.m4a']);
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 1 });
+});
+
+it('explains a sound without words', async () => {
+  const beat = createSound('beat', 'Kitchen Disco', { transcript: [] });
+  await launchToSoundDetail('Kitchen Disco', createLibraryServices([beat]));
+  expect(screen.getByText('No words, all moves')).toBeOnTheScreen();
 });
 
 it('stops playing on Back', async () => {
@@ -98,7 +106,7 @@ it('leads back to Library when the sound has left the catalog', async () => {
   serveSounds(services, [DAILY_SOUND]);
   act(() => services.device.setForeground(true));
   await advanceTime();
-  expect(screen.getByText('This sound has left the library')).toBeOnTheScreen();
+  expect(screen.getByText('This sound is gone')).toBeOnTheScreen();
   await press('Browse sounds');
   expect(getRowTitles()).toEqual(['The Last Slice']);
 });

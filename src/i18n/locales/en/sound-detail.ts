@@ -4,7 +4,10 @@ export const soundDetail = {
   free: 'Free',
   freeInLanguage: 'Free in your language',
   aiVoice: 'AI voice',
-  missingTitle: 'This sound has left the library',
-  missingMessage: 'Any dubs you made with it are still in My Dubs.',
+  noWordsTitle: 'No words, all moves',
+  noWordsMessage: 'Dance, pose or react to the beat.',
+  missingTitle: 'This sound is gone',
+  missingMessage:
+    'It’s no longer in the library. Dubs you made with it are still in My Dubs.',
   browse: 'Browse sounds',
 } as const;

@@ -1,10 +1,10 @@
 import React from 'react';
 import type { SoundMood } from '../../../api/types';
 import { Gradient } from '../../../components/Gradient';
-import { TEXT_SAFE_GRADIENTS } from '../../../theme/gradients';
+import { GRADIENTS } from '../../../theme/gradients';
 import { useThemeScheme } from '../../../theme/theme';
 
-const OPACITY_BY_SCHEME = { dark: 0.45, light: 0.22 };
+const OPACITY_BY_SCHEME = { dark: 0.42, light: 0.22 };
 const HEIGHT_RATIO = 0.48;
 
 interface MoodBackdropProps {
@@ -12,7 +12,9 @@ interface MoodBackdropProps {
 }
 
 export function MoodBackdrop({ mood }: MoodBackdropProps): React.JSX.Element {
-  const [color] = TEXT_SAFE_GRADIENTS[mood];
+  const [startColor, endColor] = GRADIENTS[mood];
+  // Orange turns brown on the dark background, so that mood takes its other color.
+  const color = mood === 'funny' ? endColor : startColor;
   return (
     <Gradient
       stops={[

@@ -4,6 +4,7 @@ import type { Sound } from '../../../api/types';
 import { useSoundPreview } from '../../../playback/use-sound-preview';
 import { Teleprompter } from '../../../teleprompter/Teleprompter';
 import { useTranscriptScroll } from '../hooks/use-transcript-scroll';
+import { NoWordsNotice } from './NoWordsNotice';
 import { PlayerCard } from './PlayerCard';
 import { SoundSummary } from './SoundSummary';
 
@@ -22,21 +23,25 @@ export function SoundPlayer({ sound }: SoundPlayerProps): React.JSX.Element {
       <ScrollView
         {...scrollProps}
         stickyHeaderIndices={PLAYER_CARD_INDEXES}
-        contentContainerClassName="px-5 pb-4"
+        contentContainerClassName="grow px-5 pb-4"
       >
         <SoundSummary sound={sound} />
         <View>
           <PlayerCard sound={sound} preview={preview} />
         </View>
-        <View className="pt-6">
-          <Teleprompter
-            variant="transcript"
-            transcript={sound.transcript}
-            waveformPeaks={sound.waveformPeaks}
-            durationMs={sound.durationMs}
-            positionMs={preview.positionMs}
-          />
-        </View>
+        {sound.transcript.length > 0 ? (
+          <View className="pt-6">
+            <Teleprompter
+              variant="transcript"
+              transcript={sound.transcript}
+              waveformPeaks={sound.waveformPeaks}
+              durationMs={sound.durationMs}
+              positionMs={preview.positionMs}
+            />
+          </View>
+        ) : (
+          <NoWordsNotice />
+        )}
       </ScrollView>
       {preview.player}
     </>
