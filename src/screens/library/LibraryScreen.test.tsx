@@ -15,8 +15,8 @@ it('acceptance check 1: a fresh install lists the catalog with locks, and no dub
     'The Last Slice, Dramatic, 0:06, Free today',
     'Monday Again, Funny, 0:06',
     'Fridge Raid, Hype, 0:06, Pro only',
-    'Good Morning, Sweet, 0:06',
-    'Le Croissant, Funny, 0:06, Pro only',
+    'Good Morning, Sweet, 0:06, English',
+    'Le Croissant, Funny, 0:06, Français, Pro only',
   ]);
   await press('My Dubs', 'tab');
   expect(screen.getByText('Your first dub goes here')).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Sound } from '../../api/types';
 import { formatDuration } from '../../i18n/format-duration';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { useSoundAccess } from '../use-sound-access';
 import { useSoundTitle } from '../use-sound-title';
 import { SoundCover } from './SoundCover';
@@ -30,6 +31,7 @@ export function LibrarySoundRow({
         t(`sound.moods.${sound.mood}`),
         formatDuration(sound.durationMs),
         ...(sound.category === 'duet' ? [t('sound.categories.duet')] : []),
+        ...(sound.language ? [LANGUAGE_NAMES[sound.language]] : []),
       ]}
       tag={access === 'daily' ? t('sound.freeToday') : undefined}
       cover={<SoundCover sound={sound} size={ROW_COVER_SIZE} />}

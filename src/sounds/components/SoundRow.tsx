@@ -65,17 +65,16 @@ export function SoundRow({
           >
             {title}
           </Text>
-          <Text variant="detail" color="muted">
-            {details.join(' · ')}
+          <View className="max-w-full flex-row flex-wrap gap-x-2">
+            <Text variant="detail" color="muted">
+              {details.join(' · ')}
+            </Text>
             {tag !== undefined && (
-              <>
-                {' · '}
-                <Text variant="label" color="primary-text">
-                  {tag}
-                </Text>
-              </>
+              <Text variant="label" color="primary-text">
+                {tag}
+              </Text>
             )}
-          </Text>
+          </View>
           {children}
         </View>
         {isLocked && <Icon icon={Lock} size={18} color="pro" />}
