@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useSelector } from 'react-redux';
+import { selectIsPro } from '../../billing/billing-slice';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TabHeader } from '../../components/TabHeader';
@@ -11,6 +12,7 @@ import { useUserSoundPreview } from '../../user-sounds/use-user-sound-preview';
 import type { UserSound } from '../../user-sounds/user-sound';
 import { selectUserSounds } from '../../user-sounds/user-sounds-slice';
 import { CreateTiles } from './components/CreateTiles';
+import { LinesLeft } from './components/LinesLeft';
 import { MySoundsEmptyState } from './components/MySoundsEmptyState';
 import { SoundSheets, type SoundSheetName } from './components/SoundSheets';
 import { SwipeActions } from './components/SwipeActions';
@@ -19,6 +21,7 @@ import { UserSoundRow } from './components/UserSoundRow';
 export function MySoundsScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const sounds = useSelector(selectUserSounds);
+  const isPro = useSelector(selectIsPro);
   const preview = useUserSoundPreview();
   // The sound stays selected after its sheet closes, for the closing animation.
   const [selectedSound, setSelectedSound] = useState<UserSound | null>(null);
@@ -48,7 +51,7 @@ export function MySoundsScreen(): React.JSX.Element {
 
   return (
     <Screen safeEdges="top">
-      <TabHeader title={t('tabs.mySounds')} />
+      <TabHeader title={t('tabs.mySounds')} trailing={isPro && <LinesLeft />} />
       <FlatList
         ref={listRef}
         data={sounds}
