@@ -1,7 +1,6 @@
 export const uploads = {
   useGalleryVideo: 'Use a video from my gallery',
   chooseSound: 'Choose a sound',
-  mySounds: 'My sounds',
   yourVideo: 'Your video · {{duration}}',
   lengthHint:
     'Tap a sound to use it. The clip ends when the video or the sound does.',

@@ -19,13 +19,15 @@ import {
   type ChoicesRootState,
   type SoundChoice,
 } from '../../../uploads/sound-choices';
+import { useUserSoundPreview } from '../../../user-sounds/use-user-sound-preview';
+import { UserSoundChoice } from './UserSoundChoice';
 import { VideoCard } from './VideoCard';
 
 /** In screen heights. */
 const RENDER_WINDOW_SIZE = 5;
 const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: 20 };
 const SECTION_TITLE_KEYS = {
-  user: 'uploads.mySounds',
+  user: 'tabs.mySounds',
   library: 'tabs.library',
 } as const;
 
@@ -48,6 +50,7 @@ export function ChoiceList({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const preview = useSoundPreview();
+  const userPreview = useUserSoundPreview();
   const sections = useSelector((state: ChoicesRootState) =>
     selectChoiceSections(state, query),
   );
@@ -57,7 +60,14 @@ export function ChoiceList({
     const { id } = choice.sound;
     const choose = (): void => onChoose({ type: choice.type, id });
     if (choice.type === 'user') {
-      return <></>;
+      return (
+        <UserSoundChoice
+          sound={choice.sound}
+          previewStatus={userPreview.getStatus(choice.sound)}
+          onTogglePreview={() => userPreview.toggle(choice.sound)}
+          onPress={choose}
+        />
+      );
     }
     return (
       <LibrarySoundRow
@@ -125,6 +135,7 @@ export function ChoiceList({
         ]}
       />
       {preview.player}
+      {userPreview.player}
     </>
   );
 }
