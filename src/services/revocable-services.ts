@@ -41,13 +41,11 @@ export function createRevocableServices(services: Services): RevocableServices {
   return {
     services: {
       ...services,
-      filePicker: wrapService(services.filePicker),
       files: wrapService(services.files),
       mediaEngine: wrapService(services.mediaEngine),
       notifications: wrapService(services.notifications),
       secureStorage: wrapService(services.secureStorage),
       storage: wrapService(services.storage),
-      videoPicker: wrapService(services.videoPicker),
     },
     async revoke() {
       isRevoked = true;
