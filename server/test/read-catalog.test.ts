@@ -86,6 +86,11 @@ describe('readCatalog', () => {
       /schedule\.yaml: \["2027-02-30"\]: Expected entries/,
     ],
     [
+      'a date without a sound',
+      '2027-01-15:',
+      /schedule\.yaml: \["2027-01-15"\]: Required/,
+    ],
+    [
       'a repeated date',
       '2027-01-15: last-slice\n2027-01-15: last-slice',
       /schedule\.yaml: Map keys must be unique at line 2/,
@@ -107,6 +112,49 @@ describe('readCatalog', () => {
 
     await expect(readCatalog(directory)).rejects.toThrow(
       'sounds/salut.yaml: language: "fr" is already set on bonjour',
+    );
+  });
+
+  it.each([
+    ['CR line endings', '# January\r2027-01-15: last-slice\r'],
+    ['a no-break space after a key', '2027-01-15:\u00a0last-slice'],
+    ['no-break spaces as indentation', '\u00a0\u00a02027-01-15: last-slice'],
+  ])('reads a schedule with %s', async (_, schedule) => {
+    const directory = await writeCatalog(undefined, {
+      'schedule.yaml': schedule,
+    });
+
+    expect((await readCatalog(directory)).schedule).toEqual([
+      { date: '2027-01-15', soundId: 'last-slice' },
+    ]);
+  });
+
+  it('keeps a no-break space inside a title', async () => {
+    const directory = await writeCatalog({
+      question: { source: { title: { ...TITLE, fr: 'Qui\u00a0?' } } },
+    });
+
+    expect((await readCatalog(directory)).sounds[0]?.row.title.fr).toBe(
+      'Qui\u00a0?',
+    );
+  });
+
+  it('names the render command for a sound that is not rendered', async () => {
+    const directory = await writeCatalog();
+    await rm(join(directory, 'rendered/last-slice.json'));
+
+    await expect(readCatalog(directory)).rejects.toThrow(
+      'sounds/last-slice.yaml: Not rendered. Run "npm run catalog:render -- last-slice"',
+    );
+  });
+
+  it('refuses an empty sound file', async () => {
+    const directory = await writeCatalog(undefined, {
+      'sounds/last-slice.yaml': '',
+    });
+
+    await expect(readCatalog(directory)).rejects.toThrow(
+      'sounds/last-slice.yaml: The file is empty',
     );
   });
 

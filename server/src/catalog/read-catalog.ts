@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { computeSha256 } from '../compute-sha256.js';
@@ -67,6 +68,11 @@ async function readSound(
     paths.source,
     soundSourceSchema,
   );
+  if (!existsSync(paths.rendered)) {
+    throw new OperatorError(
+      `${paths.source}: Not rendered. Run "npm run catalog:render -- ${id}"`,
+    );
+  }
   const rendered = await readYamlFile(
     paths.rendered,
     checkedRenderedSoundSchema,

@@ -72,6 +72,15 @@ describe('a script', () => {
     expect(transcript.map(cue => cue.text)).toEqual(expectedTexts);
   });
 
+  it('separates words at a no-break space', async () => {
+    const [cue] = (await renderLines({ text: 'Hello\u00a0there' })).transcript;
+
+    expect(cue!.words!.map(word => word.text.trim())).toEqual([
+      'Hello',
+      'there',
+    ]);
+  });
+
   it('waits pauseMs after a line', async () => {
     const { transcript } = await renderLines({ pauseMs: 900 }, {});
 
