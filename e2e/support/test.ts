@@ -4,6 +4,9 @@ import { AppDriver } from './app-driver';
 
 export const DEFAULT_SOUND_ID = 'the-last-slice';
 
+/** bottom-sheet's web build logs this for every text field in a sheet, which still works. */
+const SHEET_INPUT_WARNING = 'could not find scrollable ref!';
+
 export interface TestOptions {
   /** The preview switches that `app.launch` starts from. */
   defaultSwitches: SwitchValues;
@@ -45,7 +48,10 @@ export const test = base.extend<TestOptions & Fixtures>({
         problems.push(error.stack ?? error.message),
       );
       page.on('console', message => {
-        if (['error', 'warning'].includes(message.type())) {
+        if (
+          ['error', 'warning'].includes(message.type()) &&
+          message.text() !== SHEET_INPUT_WARNING
+        ) {
           problems.push(`${message.text()} (${message.location().url})`);
         }
       });

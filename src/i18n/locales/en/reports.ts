@@ -17,7 +17,7 @@ export const reports = {
   queued: {
     caption: 'Queued',
     title: 'Report queued',
-    message: 'It’s saved, and goes out by itself as soon as we can be reached.',
+    message: 'It’s saved, and will be sent as soon as Lipcue can connect.',
   },
   sent: {
     caption: 'Sent',

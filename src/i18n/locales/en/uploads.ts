@@ -2,8 +2,7 @@ export const uploads = {
   useGalleryVideo: 'Use a video from my gallery',
   chooseSound: 'Choose a sound',
   yourVideo: 'Your video · {{duration}}',
-  lengthHint:
-    'Tap a sound to use it. The clip ends when the video or the sound does.',
+  lengthHint: 'Tap a sound to use it. Your clip is as long as the shorter one.',
   errors: {
     unreadable: 'That file is damaged or isn’t a video. Pick another one.',
     unsupported_codec:

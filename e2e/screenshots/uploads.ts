@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+import { createSampleVideo, pickVideo } from '../support/sample-video';
+import { expect, test } from '../support/test';
+
+const SETTLE_MS = 700;
+
+async function waitForSheet(page: Page) {
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
+  await page.waitForTimeout(SETTLE_MS);
+}
+
+test('gallery upload and report', async ({ app, page, saveScreenshot }) => {
+  await app.launchToHome();
+  await page.getByRole('tab', { name: 'My Dubs' }).click();
+  await saveScreenshot('upload-my-dubs-empty');
+
+  await pickVideo(page, await createSampleVideo(page));
+  await expect(page.getByText('Choose a sound')).toBeVisible();
+  await page.waitForTimeout(SETTLE_MS);
+  await saveScreenshot('upload-choose-sound');
+
+  const searchField = page.getByRole('textbox');
+  await searchField.fill('xylophone');
+  await expect(page.getByText('No sounds match')).toBeVisible();
+  await saveScreenshot('upload-no-match');
+  await searchField.fill('pizza');
+  const row = page.getByRole('button', { name: /^The Last Slice, / });
+  await expect(row).toBeVisible();
+  await saveScreenshot('upload-search');
+
+  await row.click();
+  await app.waitForClip();
+  await page.waitForTimeout(SETTLE_MS);
+  await saveScreenshot('upload-result-wide');
+
+  await app.pressButton('Report');
+  await waitForSheet(page);
+  await saveScreenshot('report-empty');
+  await app.selectOption('Offensive');
+  await page.getByRole('textbox').fill('This line is too long. '.repeat(14));
+  await page.waitForTimeout(SETTLE_MS);
+  await saveScreenshot('report-note-too-long');
+  await page.getByRole('textbox').fill('The second line is mean.');
+  await page.waitForTimeout(SETTLE_MS);
+  await saveScreenshot('report');
+
+  await app.setSwitch('offline', '1');
+  await app.pressButton('Send report');
+  await waitForSheet(page);
+  await saveScreenshot('report-queued');
+  await app.setSwitch('offline', '0');
+  await expect(page.getByText('Report sent')).toBeVisible();
+  await saveScreenshot('report-sent');
+  await app.pressButton('Done');
+
+  await app.pressButton('Save to My Dubs');
+  await expect(page.getByText('1 clip')).toBeVisible();
+  await pickVideo(page, Buffer.from('Not a video.'));
+  await expect(page.getByText(/^That file is damaged/)).toBeVisible();
+  await page.waitForTimeout(SETTLE_MS);
+  await saveScreenshot('upload-unreadable');
+});
+
+test('gallery upload from Camera', async ({ app, page, saveScreenshot }) => {
+  let releaseAudio = () => {};
+  const audioReleased = new Promise<void>(resolve => (releaseAudio = resolve));
+  await page.route('**/media/**', async route => {
+    await audioReleased;
+    await route.continue();
+  });
+  await app.launchToHome({ cameraPermission: 'denied' });
+  const video = await createSampleVideo(page, { width: 360, height: 640 });
+  await app.pressButton('Dub it');
+  await expect(app.getButton('Open settings')).toBeVisible();
+  await saveScreenshot('upload-camera-denied');
+
+  await pickVideo(page, video);
+  await expect(page.getByText('Downloading the sound…')).toBeVisible();
+  await saveScreenshot('upload-downloading');
+
+  releaseAudio();
+  await app.waitForClip();
+  await page.waitForTimeout(SETTLE_MS);
+  await saveScreenshot('upload-result');
+
+  await app.pressButton('Save to My Dubs');
+  await page.getByRole('button', { name: /^The Last Slice, 0:0/ }).click();
+  await app.waitForClip();
+  await page.waitForTimeout(SETTLE_MS);
+  await saveScreenshot('upload-dub-player');
+});
