@@ -51,6 +51,15 @@ describe('the offer', () => {
     expect(legalPages.openUrl).toHaveBeenCalledWith(expectedUrl);
   });
 
+  it('says when a link cannot be opened', async () => {
+    const { legalPages } = await launchToPaywall();
+    legalPages.openUrl.mockRejectedValue(new Error('no browser'));
+
+    await press('Terms', 'link');
+
+    expect(queryAlert()).toHaveTextContent('That page couldn’t be opened.');
+  });
+
   it('hides a link whose address is not set', async () => {
     const services = createFakeServices();
     services.legalPages.termsUrl = null;
