@@ -30,9 +30,9 @@ export function getNextComposeStep(dub: Dub): ComposeStep | null {
     : { type: 'render' };
 }
 
-/** The first frame can be black, and it precedes the performance. */
+/** Two thirds in: a video can start black or fade in, and a performance starts late. */
 export function getCoverTimeMs(durationMs: number): number {
-  return Math.round(durationMs / 3);
+  return Math.round((2 * durationMs) / 3);
 }
 
 function getTrimStartMs(dub: Dub): number {

@@ -82,7 +82,7 @@ describe('composing', () => {
     expect(app.services.mediaEngine.createThumbnail).toHaveBeenLastCalledWith(
       expect.objectContaining({
         videoPath: app.getDub().outputPath,
-        timeMs: 2000,
+        timeMs: 4000,
       }),
     );
   });

@@ -61,8 +61,8 @@ it('takes the poster and the thumbnail from after the first frame', async () => 
   const images = [...files.contents].filter(([path]) => path.endsWith('.jpg'));
 
   expect(images.map(([, content]) => content)).toEqual([
-    'frame at 2000 ms',
-    'frame at 2000 ms',
+    'frame at 4000 ms',
+    'frame at 4000 ms',
   ]);
 });
 

@@ -5,7 +5,7 @@ export const reports = {
   reasons: {
     offensive: 'Offensive',
     harmful: 'Harmful',
-    other: 'Something else',
+    other: 'Other',
   },
   note: 'Note (optional)',
   notePlaceholder: 'Tell us what we should look at',

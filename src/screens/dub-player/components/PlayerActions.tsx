@@ -67,7 +67,7 @@ export function PlayerActions({ dub }: PlayerActionsProps): React.JSX.Element {
   return (
     <View className="gap-3 px-5 pt-3">
       {errorCode && <ComposeFailureCard dub={dub} errorCode={errorCode} />}
-      <View className="flex-row">
+      <View className="-mx-3 flex-row">
         {actions.map(action => (
           <View key={action.label} className="flex-1">
             <IconButton size="large" caption={action.label} {...action} />
