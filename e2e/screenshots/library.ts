@@ -37,7 +37,7 @@ test('library', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('library');
 
   await search(page, 'you');
-  await page.waitForTimeout(500);
+  await expect(page.getByText('you', { exact: true }).first()).toBeVisible();
   await saveScreenshot('library-search');
 
   await search(page, 'xylophone');
