@@ -9,7 +9,7 @@ test('import', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('import-choose');
 
   await importer.chooseFile('Podcast.wav', generateWav(602));
-  await expect(page.getByText('This file is over 10 minutes')).toBeVisible();
+  await expect(page.getByText('This file is too long')).toBeVisible();
   await saveScreenshot('import-too-long');
 
   const chooser = page.waitForEvent('filechooser');
@@ -23,7 +23,7 @@ test('import', async ({ app, page, saveScreenshot }) => {
   await importer.dragWindow(45, 120);
   await app.pressButton('Play Beach day');
   await page.waitForFunction(
-    () => (document.querySelector('audio')?.currentTime ?? 0) > 6,
+    () => (document.querySelector('audio')?.currentTime ?? 0) > 2,
   );
   await saveScreenshot('import');
 

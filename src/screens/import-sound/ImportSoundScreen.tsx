@@ -8,10 +8,7 @@ import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useExitGuard } from '../../navigation/use-exit-guard';
-import {
-  getDefaultName,
-  MAX_FILE_MINUTES,
-} from '../../user-sounds/import-source';
+import { getDefaultName } from '../../user-sounds/import-source';
 import { normalizeName } from '../../user-sounds/user-sound';
 import { ImportEditor } from './components/ImportEditor';
 import { ImportProgress } from './components/ImportProgress';
@@ -30,9 +27,7 @@ export function ImportSoundScreen(): React.JSX.Element {
     source !== null,
   );
   const isLoading = progress !== null;
-  const errorTitle =
-    errorCode &&
-    t(`importSound.errors.${errorCode}.title`, { minutes: MAX_FILE_MINUTES });
+  const errorTitle = errorCode && t(`importSound.errors.${errorCode}.title`);
 
   useEffect(() => {
     if (errorTitle) {

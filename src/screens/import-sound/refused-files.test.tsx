@@ -18,7 +18,7 @@ it.each<[string, (services: FakeServices) => void]>([
       describeNextFile(services, { durationMs: 8000, hasAudio: false }),
   ],
   [
-    'This file is over 10 minutes',
+    'This file is too long',
     services => describeNextFile(services, { durationMs: 601_000 }),
   ],
   [
@@ -45,7 +45,7 @@ it('refuses a file that only decodes to over 10 minutes', async () => {
 
   await press('Choose a file');
 
-  expect(screen.getByText('This file is over 10 minutes')).toBeVisible();
+  expect(screen.getByText('This file is too long')).toBeVisible();
 });
 
 it('accepts a 10-minute file with encoder padding', async () => {

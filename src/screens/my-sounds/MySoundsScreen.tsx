@@ -39,12 +39,14 @@ export function MySoundsScreen(): React.JSX.Element {
     }
     return (
       <SwipeActions openRowRef={openRowRef} onAction={showSheet}>
-        <UserSoundRow
-          sound={sound}
-          previewStatus={preview.getStatus(sound)}
-          onTogglePreview={() => preview.toggle(sound)}
-          onOpenMenu={() => showSheet('menu')}
-        />
+        {isSwiped => (
+          <UserSoundRow
+            sound={sound}
+            previewStatus={preview.getStatus(sound)}
+            onTogglePreview={() => !isSwiped && preview.toggle(sound)}
+            onOpenMenu={() => showSheet('menu')}
+          />
+        )}
       </SwipeActions>
     );
   }

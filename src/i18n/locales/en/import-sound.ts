@@ -2,7 +2,7 @@ export const importSound = {
   title: 'Import a sound',
   chooseTitle: 'Dub anything you like',
   chooseMessage:
-    'Pick a song, a voice note or a video of up to {{minutes}} minutes, then keep your best 30 seconds.',
+    'Keep the best 30 seconds of a song, voice note or video up to {{minutes}} minutes long.',
   chooseFile: 'Choose a file',
   chooseVideo: 'Choose a gallery video',
   privacy: 'Your file never leaves this phone.',
@@ -33,8 +33,9 @@ export const importSound = {
         'It has a picture but no audio track. Choose one that you can hear.',
     },
     too_long: {
-      title: 'This file is over {{minutes}} minutes',
-      message: 'Choose a shorter one, or cut it down first.',
+      title: 'This file is too long',
+      message:
+        'Choose one of up to {{minutes}} minutes, or cut this one down first.',
     },
     unreadable: {
       title: 'This file can’t be read',

@@ -20,7 +20,7 @@ export const mySounds = {
     'It can’t be brought back. Dubs you made with it stay in My Dubs.',
   deleteSound: 'Delete sound',
   deleteFailed: 'That sound couldn’t be deleted. Try again.',
-  emptyTitle: 'Say something only you would',
+  emptyTitle: 'Make it your own',
   emptyMessage: 'Type a line, pick a voice, and it lands here, ready to dub.',
   writeFirstLine: 'Write your first line',
 } as const;

@@ -40,8 +40,8 @@ export function SourceChooser({
         <EmptyState
           icon={ERROR_ICONS[errorCode]}
           gradient="funny"
-          title={t(`importSound.errors.${errorCode}.title`, limits)}
-          message={t(`importSound.errors.${errorCode}.message`)}
+          title={t(`importSound.errors.${errorCode}.title`)}
+          message={t(`importSound.errors.${errorCode}.message`, limits)}
         />
       ) : (
         <EmptyState

@@ -26,10 +26,11 @@ const ACTIONS = [
 ] as const;
 
 interface SwipeActionsProps {
-  /** The list's open row, which closes when another one opens. */
+  /** The list's row that is open or being swiped, which closes when another one opens. */
   openRowRef: React.RefObject<SwipeableMethods | null>;
   onAction(name: 'rename' | 'delete'): void;
-  children: React.ReactNode;
+  /** `isOpen` also holds during a swipe, whose release must not count as a press. */
+  children(isOpen: boolean): React.ReactNode;
 }
 
 /** Reveals Rename and Delete at the row's end. */
@@ -69,11 +70,18 @@ export function SwipeActions({
   );
 
   function handleOpen(): void {
-    if (!isOpen && openRowRef.current !== rowRef.current) {
+    if (openRowRef.current !== rowRef.current) {
       openRowRef.current?.close();
     }
     openRowRef.current = rowRef.current;
     setIsOpen(true);
+  }
+
+  function handleClose(): void {
+    if (openRowRef.current === rowRef.current) {
+      openRowRef.current = null;
+    }
+    setIsOpen(false);
   }
 
   const isRightToLeft = i18n.dir() === 'rtl';
@@ -84,10 +92,11 @@ export function SwipeActions({
       renderRightActions={isRightToLeft ? undefined : renderActions}
       overshootLeft={false}
       overshootRight={false}
+      onSwipeableOpenStartDrag={handleOpen}
       onSwipeableWillOpen={handleOpen}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableWillClose={handleClose}
     >
-      <View className="bg-background pe-2 ps-5">{children}</View>
+      <View className="bg-background pe-2 ps-5">{children(isOpen)}</View>
     </Swipeable>
   );
 }
