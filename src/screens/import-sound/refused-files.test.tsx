@@ -72,7 +72,7 @@ it('returns to the choice when the picker is cancelled', async () => {
 
   await press('Choose a file');
 
-  expect(screen.getByText('Dub anything you like')).toBeVisible();
+  expect(screen.getByText('Dub any sound')).toBeVisible();
 });
 
 it('deletes the file when decoding is cancelled', async () => {

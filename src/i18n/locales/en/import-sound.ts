@@ -1,6 +1,6 @@
 export const importSound = {
   title: 'Import a sound',
-  chooseTitle: 'Dub anything you like',
+  chooseTitle: 'Dub any sound',
   chooseMessage:
     'Keep the best 30 seconds of a song, voice note or video up to {{minutes}} minutes long.',
   chooseFile: 'Choose a file',

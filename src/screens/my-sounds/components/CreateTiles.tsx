@@ -10,6 +10,7 @@ import { Text } from '../../../components/Text';
 import { TEXT_SAFE_GRADIENTS } from '../../../theme/gradients';
 import { userSoundSchema } from '../../../user-sounds/user-sound';
 import { USER_SOUND_COVERS } from '../../../user-sounds/user-sound-covers';
+import { useIsNarrow } from '../hooks/use-is-narrow';
 import { useOpenCreator } from '../hooks/use-open-creator';
 
 const KINDS = userSoundSchema.entries.kind.options;
@@ -17,6 +18,7 @@ const KINDS = userSoundSchema.entries.kind.options;
 export function CreateTiles(): React.JSX.Element {
   const { t } = useTranslation();
   const isPro = useSelector(selectIsPro);
+  const isNarrow = useIsNarrow();
   const openCreator = useOpenCreator();
   return (
     <View className="flex-row gap-2 px-5">
@@ -44,7 +46,8 @@ export function CreateTiles(): React.JSX.Element {
                 )}
               </View>
               <Text
-                variant="strong"
+                variant={isNarrow ? 'label' : 'strong'}
+                className="-me-2"
                 color="white"
                 maxFontSizeMultiplier={1.3}
                 numberOfLines={2}

@@ -14,6 +14,7 @@ import {
 import { useUserSoundDetails } from '../../../user-sounds/use-user-sound-details';
 import type { UserSound } from '../../../user-sounds/user-sound';
 import { USER_SOUND_COVERS } from '../../../user-sounds/user-sound-covers';
+import { useIsNarrow } from '../hooks/use-is-narrow';
 
 interface UserSoundRowProps {
   sound: UserSound;
@@ -30,6 +31,7 @@ export function UserSoundRow({
 }: UserSoundRowProps): React.JSX.Element {
   const { t } = useTranslation();
   const soundRef = { type: 'user', id: sound.id } as const;
+  const isNarrow = useIsNarrow();
   const openCamera = useOpenCamera();
   const isLocked = useSoundAccess(soundRef) === 'locked';
   const label = t('mySounds.dubTitle', { title: sound.name });
@@ -50,7 +52,7 @@ export function UserSoundRow({
             accessibleName={
               isLocked ? t('mySounds.lockedLabel', { label }) : label
             }
-            icon={isLocked ? Lock : undefined}
+            icon={isLocked && !isNarrow ? Lock : undefined}
             variant="secondary"
             size="small"
             onPress={() => openCamera(soundRef)}
