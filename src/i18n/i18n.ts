@@ -1,7 +1,8 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from './locales/en';
+import type { en } from './locales/en';
+import { resources } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,6 +15,6 @@ export const i18n = createInstance();
 i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: en } },
+  resources,
   interpolation: { escapeValue: false },
 });
