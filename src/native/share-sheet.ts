@@ -3,6 +3,7 @@ import {
   copyFile,
   mkdir,
 } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { ShareSheet } from '../services/sharing';
 import { deleteIfExists } from './delete-if-exists';
@@ -29,6 +30,8 @@ export const shareSheet: ShareSheet = {
       type: 'video/mp4',
       failOnCancel: false,
     });
-    return success ? 'shared' : 'cancelled';
+    // On Android, `success` is also false after most completed shares, because it
+    // is the receiving app's activity result. Reporting a share keeps the dub.
+    return success || Platform.OS === 'android' ? 'shared' : 'cancelled';
   },
 };
