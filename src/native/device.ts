@@ -1,12 +1,27 @@
 import { createKeepAwake } from 'lipcue-native';
-import { BackHandler, Linking } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import {
   getBuildNumber,
   getFreeDiskStorage,
+  getFreeDiskStorageOld,
   getVersion,
 } from 'react-native-device-info';
 import type { Device } from '../services/device';
 import { subscribeToForeground } from './foreground';
+
+/**
+ * On Android, `getFreeDiskStorage` adds the read-only system partition's space.
+ * On iOS, `important` includes the space that the system frees on demand.
+ */
+async function getFreeStorageBytes(): Promise<number> {
+  const freeBytes = await (Platform.OS === 'android'
+    ? getFreeDiskStorageOld()
+    : getFreeDiskStorage('important'));
+  if (freeBytes < 0) {
+    throw new Error(`The free storage is unknown: got ${freeBytes} bytes.`);
+  }
+  return freeBytes;
+}
 
 export function createDevice(): Device {
   const keepAwake = createKeepAwake();
@@ -16,8 +31,7 @@ export function createDevice(): Device {
     getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
     getAppVersion: () => `${getVersion()} (${getBuildNumber()})`,
-    // `important` includes the space that iOS frees on demand.
-    getFreeStorageBytes: () => getFreeDiskStorage('important'),
+    getFreeStorageBytes,
     setKeepAwake: isEnabled => keepAwake.setEnabled(isEnabled),
     openSettings: () => Linking.openSettings(),
     subscribeToForeground,
