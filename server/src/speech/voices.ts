@@ -92,7 +92,7 @@ export const VOICES: Record<VoiceId, Voice> = {
   },
   coach: {
     flite: { name: 'awb', pitchHz: 140 },
-    espeak: { variant: 'm4', pitch: 76 },
+    espeak: { variant: 'm4', pitch: 84 },
     speed: 1.02,
     intonation: 1.1,
     formantRatio: 0.96,

@@ -2,6 +2,8 @@ import { getPeak, slicePcm, type Pcm } from '../../src/audio/pcm.js';
 import { decodeAudio } from '../../src/audio/process-audio.js';
 
 const SAMPLE_RATE = 48000;
+/** Every fourth sample is enough to find a pitch. */
+const PITCH_STRIDE = 4;
 
 export async function measureAudio(file: Uint8Array) {
   const { pcm, loudnessLufs } = await decodeAudio(file, SAMPLE_RATE);
@@ -43,27 +45,30 @@ export function listPitchesHz({ samples, sampleRate }: Pcm) {
     start += frameLength
   ) {
     const frame = samples.subarray(start, start + frameLength);
-    const energy = correlate(frame, frame);
+    const energy = correlate(frame, frame, PITCH_STRIDE);
+    if ((energy * PITCH_STRIDE) / frameLength <= 0.002) {
+      continue;
+    }
     let best = { lag: 0, score: 0.7 };
     for (let lag = sampleRate / 480; lag < sampleRate / 60; lag += 2) {
       const shifted = samples.subarray(start + lag, start + lag + frameLength);
       const similarity =
-        correlate(frame, shifted) /
-        Math.sqrt(energy * correlate(shifted, shifted));
+        correlate(frame, shifted, PITCH_STRIDE) /
+        Math.sqrt(energy * correlate(shifted, shifted, PITCH_STRIDE));
       // The penalty prefers a period to its multiples.
       const score = similarity - (10 * lag) / sampleRate;
       best = score > best.score ? { lag, score } : best;
     }
-    if (best.lag > 0 && energy / frameLength > 0.002) {
+    if (best.lag > 0) {
       pitchesHz.push(sampleRate / best.lag);
     }
   }
   return pitchesHz.sort((first, second) => first - second);
 }
 
-function correlate(first: Float32Array, second: Float32Array) {
+function correlate(first: Float32Array, second: Float32Array, stride = 1) {
   let sum = 0;
-  for (let index = 0; index < first.length; index++) {
+  for (let index = 0; index < first.length; index += stride) {
     sum += first[index]! * second[index]!;
   }
   return sum;
