@@ -1,5 +1,5 @@
 import React from 'react';
-import { Text } from './Text';
+import { Overline } from './Overline';
 
 interface SectionLabelProps {
   label: string;
@@ -11,13 +11,11 @@ export function SectionLabel({
   className = '',
 }: SectionLabelProps): React.JSX.Element {
   return (
-    <Text
+    <Overline
       role="heading"
-      variant="caption"
+      label={label}
       color="muted"
-      className={`mb-2 mt-6 uppercase tracking-wider ${className}`}
-    >
-      {label}
-    </Text>
+      className={`mb-2 mt-6 ${className}`}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { getFormatLocale } from './format-locale';
 import type { en } from './locales/en';
 import { resources } from './resources';
 
@@ -17,4 +18,9 @@ i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   resources,
   interpolation: { escapeValue: false },
+});
+
+i18n.services.formatter?.addCached('number', (language = 'en') => {
+  const numberFormat = new Intl.NumberFormat(getFormatLocale(language));
+  return value => numberFormat.format(value);
 });

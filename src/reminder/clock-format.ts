@@ -1,3 +1,4 @@
+import { getFormatLocale } from '../i18n/format-locale';
 import type { Language } from '../i18n/languages';
 import { getMsSinceMidnight, type TimeOfDay } from './time-of-day';
 
@@ -17,7 +18,7 @@ export function createClockFormat(
   const locale = deviceLocale.startsWith(`${language}-`)
     ? deviceLocale
     : language;
-  const formatter = new Intl.DateTimeFormat(locale, {
+  const formatter = new Intl.DateTimeFormat(getFormatLocale(locale), {
     hour: 'numeric',
     minute: '2-digit',
     timeZone: 'UTC',

@@ -1,4 +1,5 @@
 import { formatDuration } from '../i18n/format-duration';
+import { getFormatLocale } from '../i18n/format-locale';
 
 export const WINDOW_DURATION_MS = 30_000;
 export const COARSE_STEP_MS = 1000;
@@ -35,7 +36,7 @@ export function createWindow(
 export function formatPreciseTime(timeMs: number, language: string): string {
   const tenthCount = Math.round(timeMs / FINE_STEP_MS);
   const fraction = (tenthCount % 10) / 10;
-  const fractionText = new Intl.NumberFormat(`${language}-u-nu-latn`).format(
+  const fractionText = new Intl.NumberFormat(getFormatLocale(language)).format(
     fraction,
   );
   return (

@@ -5,6 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import type { Quota } from '../api/types';
+import { getFormatLocale } from '../i18n/format-locale';
 import { selectIsOnline } from '../lifecycle/lifecycle-slice';
 import { selectGeneration, type GenerationState } from './generation-slice';
 import { getScriptLength, MAX_SCRIPT_LENGTH, type Script } from './script';
@@ -55,10 +56,13 @@ export function useGenerationNotice(
   }
   if (quota && quota.remainingCount < cost) {
     const remaining = quota.remainingCount;
-    const date = new Date(quota.resetsAt).toLocaleDateString(i18n.language, {
-      month: 'long',
-      day: 'numeric',
-    });
+    const date = new Date(quota.resetsAt).toLocaleDateString(
+      getFormatLocale(i18n.language),
+      {
+        month: 'long',
+        day: 'numeric',
+      },
+    );
     const message =
       remaining === 0
         ? t('voice.quotaUsed', { date })

@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
+import { getFormatLocale } from '../../../i18n/format-locale';
 import { SPEEDS, type Speed } from '../../../recording/recording-options';
 
 function getHintName(speed: Speed): 'slow' | 'normal' | 'fast' {
@@ -50,7 +51,7 @@ export function SpeedSelector({
                   adjustsFontSizeToFit
                   maxFontSizeMultiplier={1.15}
                 >
-                  {`${speed.toLocaleString(i18n.language)}×`}
+                  {`${speed.toLocaleString(getFormatLocale(i18n.language))}×`}
                 </Text>
               </View>
             </Pressable>

@@ -5,6 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
 import type { Dub } from '../../../dubs/dub';
 import { formatDuration } from '../../../i18n/format-duration';
+import { getFormatLocale } from '../../../i18n/format-locale';
 
 interface DubCaptionProps {
   dub: Dub;
@@ -12,11 +13,14 @@ interface DubCaptionProps {
 
 export function DubCaption({ dub }: DubCaptionProps): React.JSX.Element {
   const { t, i18n } = useTranslation();
-  const dateText = new Date(dub.createdAt).toLocaleDateString(i18n.language, {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-  });
+  const dateText = new Date(dub.createdAt).toLocaleDateString(
+    getFormatLocale(i18n.language),
+    {
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+    },
+  );
   return (
     <>
       <View className="flex-1 items-start">

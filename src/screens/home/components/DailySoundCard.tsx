@@ -7,6 +7,7 @@ import type { Sound } from '../../../api/types';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { GradientSurface } from '../../../components/GradientSurface';
+import { Overline } from '../../../components/Overline';
 import { Text } from '../../../components/Text';
 import { Waveform } from '../../../components/Waveform';
 import { formatDuration } from '../../../i18n/format-duration';
@@ -55,13 +56,7 @@ export function DailySoundCard({
       className="gap-3 rounded-[28px] p-5"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text
-          variant="caption"
-          color="white"
-          className="uppercase tracking-wider"
-        >
-          {t('home.soundOfTheDay')}
-        </Text>
+        <Overline label={t('home.soundOfTheDay')} color="white" />
         {isFreeToday && (
           <Badge label={t('sound.freeToday')} variant="overlay" />
         )}

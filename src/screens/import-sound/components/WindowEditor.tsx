@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { Card } from '../../../components/Card';
+import { Overline } from '../../../components/Overline';
 import { Text } from '../../../components/Text';
 import { formatDuration } from '../../../i18n/format-duration';
 import type { ImportSource } from '../../../user-sounds/import-source';
@@ -80,13 +81,7 @@ export function WindowEditor({
       )}
       <Card className="mt-4 gap-2 px-4 py-3">
         {isMovable && (
-          <Text
-            variant="caption"
-            color="muted"
-            className="uppercase tracking-wider"
-          >
-            {t('importSound.fineTune')}
-          </Text>
+          <Overline label={t('importSound.fineTune')} color="muted" />
         )}
         <WindowDetail
           peaks={windowPeaks}

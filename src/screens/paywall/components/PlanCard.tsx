@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { getFormatLocale } from '../../../i18n/format-locale';
 import type { Plan } from '../../../services/billing';
 import { usePlanHeightClass } from '../hooks/use-paywall-layout';
 
@@ -26,7 +27,7 @@ export function PlanCard({
 }: PlanCardProps): React.JSX.Element {
   const { t, i18n } = useTranslation();
   const heightClass = usePlanHeightClass();
-  const percentFormat = new Intl.NumberFormat(i18n.language, {
+  const percentFormat = new Intl.NumberFormat(getFormatLocale(i18n.language), {
     style: 'percent',
   });
   return (

@@ -13,6 +13,7 @@ import { Button } from '../../../components/Button';
 import { GradientSurface } from '../../../components/GradientSurface';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { getFormatLocale } from '../../../i18n/format-locale';
 import type { Entitlement } from '../../../services/billing';
 import { TEXT_SAFE_GRADIENTS } from '../../../theme/gradients';
 
@@ -32,7 +33,7 @@ function describeEntitlement(
   if (expiresAt === null || Date.parse(expiresAt) < Date.now()) {
     return t(`settings.subscription.plan.${plan}`);
   }
-  const date = new Intl.DateTimeFormat(language, {
+  const date = new Intl.DateTimeFormat(getFormatLocale(language), {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
