@@ -24,3 +24,32 @@ it.each([
 ] as const)('gives language %s the day periods %j', (language, expected) => {
   expect(createClockFormat(language, 'en-US').dayPeriods).toEqual(expected);
 });
+
+describe('without formatToParts, which Hermes gets wrong on iOS', () => {
+  beforeEach(() => {
+    jest
+      .spyOn(Intl.DateTimeFormat.prototype, 'formatToParts')
+      .mockReturnValue([]);
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  it('keeps the periods in a.m. and p.m.', () => {
+    const { dayPeriods } = createClockFormat('en', 'en-CA');
+
+    expect(dayPeriods).toEqual(['a.m.', 'p.m.']);
+  });
+
+  it.each([
+    ['ko', 'ko-KR', '6', '05'],
+    ['ar', 'ar-EG', '٦', '٠٥'],
+    ['fr', 'fr-CA', '18', '05'],
+  ] as const)(
+    'labels 18:05 in language %s on a %s device as %s and %s',
+    (language, deviceLocale, expectedHour, expectedMinute) => {
+      const clockFormat = createClockFormat(language, deviceLocale);
+
+      expect(clockFormat.formatHour(18)).toBe(expectedHour);
+      expect(clockFormat.formatMinute(5)).toBe(expectedMinute);
+    },
+  );
+});

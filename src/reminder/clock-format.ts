@@ -10,6 +10,16 @@ export interface ClockFormat {
   formatMinute(minute: number): string;
 }
 
+type TimeParts = Record<'hour' | 'minute' | 'dayPeriod', string>;
+
+const HOUR_AND_MINUTE = /(\p{Nd}+)\P{Nd}+(\p{Nd}+)/u;
+
+/** On iOS, Hermes's `formatToParts` splits at each punctuation mark, and returns `p` for `p.m.`. */
+function splitTimeText(text: string): TimeParts {
+  const [prefix, hour, minute, suffix] = text.split(HOUR_AND_MINUTE);
+  return { hour, minute, dayPeriod: (prefix + suffix).trim() };
+}
+
 /** The device's region applies when its language is the app's: en-GB has 24 hours, en-US 12. */
 export function createClockFormat(
   language: Language,
@@ -23,18 +33,20 @@ export function createClockFormat(
     minute: '2-digit',
     timeZone: 'UTC',
   });
-  const formatPart = (type: string, time: TimeOfDay): string =>
-    formatter
-      .formatToParts(getMsSinceMidnight(time))
-      .find(part => part.type === type)?.value ?? '';
-  const [am, pm] = [9, 21].map(hour =>
-    formatPart('dayPeriod', { hour, minute: 0 }),
-  );
+  const formatTime = (time: TimeOfDay): string =>
+    formatter.format(getMsSinceMidnight(time));
+  const formatParts = (hour: number, minute = 0): TimeParts =>
+    splitTimeText(formatTime({ hour, minute }));
+  const morning = formatParts(9);
+  const evening = formatParts(21);
 
   return {
-    dayPeriods: am === '' ? null : [am, pm],
-    formatTime: time => formatter.format(getMsSinceMidnight(time)),
-    formatHour: hour => formatPart('hour', { hour, minute: 0 }),
-    formatMinute: minute => formatPart('minute', { hour: 0, minute }),
+    dayPeriods:
+      morning.hour === evening.hour
+        ? [morning.dayPeriod, evening.dayPeriod]
+        : null,
+    formatTime,
+    formatHour: hour => formatParts(hour).hour,
+    formatMinute: minute => formatParts(0, minute).minute,
   };
 }

@@ -11,7 +11,10 @@ interface NumberGridProps {
   onSelect(value: number): void;
 }
 
-/** A single choice among numbers, six to a row. */
+/**
+ * A single choice among numbers, six to a row. The basis is under a sixth,
+ * because Yoga wraps a row whose widths exceed it by a rounding error.
+ */
 export function NumberGrid({
   label,
   values,
@@ -35,7 +38,7 @@ export function NumberGrid({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onSelect(value)}
-              className={`min-h-11 w-1/6 items-center justify-center rounded-2xl active:opacity-70 ${
+              className={`min-h-11 grow basis-[16%] items-center justify-center rounded-2xl active:opacity-70 ${
                 isSelected ? 'bg-primary' : 'bg-transparent'
               }`}
             >
