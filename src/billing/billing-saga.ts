@@ -20,14 +20,14 @@ import {
 } from './billing-slice';
 import {
   applyEntitlement,
-  refreshRequested,
+  entitlementRefreshRequested,
   watchEntitlement,
 } from './entitlement-saga';
-import { queryStore } from './query-store';
+import { queryBilling } from './query-billing';
 
 function* loadPlans(): SagaGenerator<void> {
   const { billing } = yield* getServices();
-  const plans = yield* queryStore(billing.getPlans);
+  const plans = yield* queryBilling(billing.getPlans);
   yield* put(plansReceived(plans ?? []));
 }
 
@@ -47,7 +47,7 @@ function* purchasePlan({
   } catch {
     yield* put(purchaseStatusChanged('failed'));
     // A store can report an error for a purchase that it has charged.
-    yield* put(refreshRequested());
+    yield* put(entitlementRefreshRequested());
   }
 }
 
@@ -75,7 +75,7 @@ function* manageSubscription(): SagaGenerator<void> {
   try {
     yield* call(billing.manageSubscription);
     // The App Store shows its page inside the app, so no foreground event follows.
-    yield* put(refreshRequested());
+    yield* put(entitlementRefreshRequested());
   } catch {
     showToast('error', i18n.t('billing.manageFailed'));
   }

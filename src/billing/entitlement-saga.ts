@@ -25,9 +25,11 @@ import {
   readCachedEntitlement,
   writeCachedEntitlement,
 } from './entitlement-cache';
-import { queryStore } from './query-store';
+import { queryBilling } from './query-billing';
 
-export const refreshRequested = createAction('billing/refreshRequested');
+export const entitlementRefreshRequested = createAction(
+  'billing/entitlementRefreshRequested',
+);
 
 function hasExpired({ expiresAt }: Entitlement): boolean {
   return expiresAt !== null && Date.parse(expiresAt) <= Date.now();
@@ -61,7 +63,7 @@ function* refreshEntitlement(): SagaGenerator<void> {
   const { billing } = yield* getServices();
   // A purchase or a restore that ends meanwhile is newer than this query's result.
   const { entitlement, change } = yield* race({
-    entitlement: call(() => queryStore(billing.getEntitlement)),
+    entitlement: call(() => queryBilling(billing.getEntitlement)),
     change: take(entitlementChanged),
   });
   if (entitlement) {
@@ -74,12 +76,17 @@ function* refreshEntitlement(): SagaGenerator<void> {
 export function* watchEntitlement(): SagaGenerator<void> {
   const { billing } = yield* getServices();
   yield* takeLatest(
-    [refreshRequested, appForegrounded, connectionRestored, plansRequested],
+    [
+      entitlementRefreshRequested,
+      appForegrounded,
+      connectionRestored,
+      plansRequested,
+    ],
     refreshEntitlement,
   );
-  yield* put(refreshRequested());
+  yield* put(entitlementRefreshRequested());
   yield* watchSubscription<true>(
     listener => billing.subscribeToUpdates(() => listener(true)),
-    () => put(refreshRequested()),
+    () => put(entitlementRefreshRequested()),
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes/fake-services';
 import { press, relaunchApp } from '../../../test/launch-app';
 import { launchToSettings } from '../../../test/open-settings';
@@ -20,7 +20,7 @@ it('keeps the chosen language after a relaunch', async () => {
   const services = await launchToSettings();
   await press(/^Language/);
   await press('日本語', 'radio');
-  await i18n.changeLanguage('en');
+  await act(() => i18n.changeLanguage('en'));
 
   await relaunchApp(services);
 
@@ -61,6 +61,14 @@ it('restores a subscription', async () => {
   await press('Restore purchases');
 
   expect(screen.getByRole('button', { name: 'Manage' })).toBeVisible();
+});
+
+it('opens the privacy page for a subscriber, who never sees Paywall', async () => {
+  const { legalPages } = await launchAsSubscriber(null);
+
+  await press('Privacy', 'link');
+
+  expect(legalPages.openUrl).toHaveBeenCalledWith('http://localhost/privacy');
 });
 
 it('shows the full license of a font', async () => {

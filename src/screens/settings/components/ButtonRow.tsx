@@ -8,6 +8,7 @@ import { SettingRow, type SettingRowProps } from './SettingRow';
 
 interface ButtonRowProps extends Omit<SettingRowProps, 'children'> {
   onPress(): void;
+  role?: 'button' | 'link';
   value?: string;
   /** Marks a row that opens a screen or a picker. */
   hasChevron?: boolean;
@@ -16,6 +17,7 @@ interface ButtonRowProps extends Omit<SettingRowProps, 'children'> {
 
 export function ButtonRow({
   onPress,
+  role = 'button',
   value,
   hasChevron = false,
   isLoading = false,
@@ -23,7 +25,7 @@ export function ButtonRow({
 }: ButtonRowProps): React.JSX.Element {
   return (
     <Pressable
-      role="button"
+      role={role}
       aria-busy={isLoading}
       disabled={isLoading}
       onPress={onPress}
