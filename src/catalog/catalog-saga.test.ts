@@ -80,6 +80,16 @@ it('loads the catalog when the connection returns', async () => {
   expect(screen.getByLabelText(CACHED_SOUND)).toBeOnTheScreen();
 });
 
+it('shows no banner during the refresh after the connection returns', async () => {
+  const services = await launchToHome();
+  act(() => services.network.setOnline(false));
+  await relaunchApp(services);
+  holdManifestResponse(services);
+  act(() => services.network.setOnline(true));
+  await advanceTime();
+  expect(screen.queryByText(/Showing saved sounds/)).toBeNull();
+});
+
 it('sends the stored ETag, and keeps the catalog on 304', async () => {
   const services = createFakeServices();
   const receivedEtags: (string | null)[] = [];

@@ -28,7 +28,8 @@ import {
   utcDateChanged,
 } from './catalog-slice';
 import { DAY_MS, getUtcDate } from './daily-sound';
-import { manifestDocument, manifestSchema } from './manifest-cache';
+import { manifestDocument } from './manifest-cache';
+import { manifestSchema } from './manifest-schema';
 
 const NOT_MODIFIED_STATUS = 304;
 

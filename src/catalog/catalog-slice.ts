@@ -5,7 +5,10 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { Manifest, Sound } from '../api/types';
-import { relaunchRequested } from '../lifecycle/lifecycle-slice';
+import {
+  connectionRestored,
+  relaunchRequested,
+} from '../lifecycle/lifecycle-slice';
 import type { AudioStatus } from '../sounds/dubbable-sound';
 import { getAudioCachePath } from './audio-cache';
 import { getDailySound, getUtcDate } from './daily-sound';
@@ -74,6 +77,10 @@ export const catalogSlice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(relaunchRequested, createInitialState);
+    // The refresh that failed offline says nothing about the API.
+    builder.addCase(connectionRestored, state => {
+      state.isUnreachable = false;
+    });
   },
   selectors: {
     selectManifest: state => state.manifest,

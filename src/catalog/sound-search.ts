@@ -11,13 +11,13 @@ export interface SoundMatch {
   matchedText: string | null;
 }
 
-interface SearchField extends SoundMatch {
+interface IndexedField extends SoundMatch {
   normalizedText: string;
 }
 
 interface IndexEntry {
   /** From the best match to the worst: title, transcript, translated titles. */
-  fields: SearchField[];
+  fields: IndexedField[];
   /** Every field's text, so that one scan rejects a sound. */
   normalizedText: string;
 }

@@ -21,6 +21,12 @@ it('acceptance check 3: a free user dubs today’s Pro-only sound', async () => 
   expect(await screen.findByLabelText('Record')).toBeOnTheScreen();
 });
 
+it('opens Sound detail from the day’s card', async () => {
+  await launchToHome();
+  await press(/The Last Slice · Dramatic/);
+  expect(screen.getByRole('button', { name: 'Use on a video' })).toBeVisible();
+});
+
 it('opens Library on the chosen mood', async () => {
   await launchToHome(createLibraryServices());
   await press('Funny');

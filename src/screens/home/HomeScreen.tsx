@@ -19,12 +19,16 @@ import { LanguageSection } from './components/LanguageSection';
 import { MoodSection } from './components/MoodSection';
 import { RecentSection } from './components/RecentSection';
 import { UploadCard } from './components/UploadCard';
+import { selectLanguageSound } from './home-selectors';
 
 export function HomeScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dailySound = useSelector(selectDailySound);
-  const preview = useSoundPreview();
+  const languageSound = useSelector(selectLanguageSound);
+  const preview = useSoundPreview(
+    ({ id }) => id === dailySound?.id || id === languageSound?.id,
+  );
   const refreshControl = useCatalogRefresh();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
@@ -52,7 +56,9 @@ export function HomeScreen(): React.JSX.Element {
             <DailySoundCard sound={dailySound} preview={preview} />
             <MoodSection />
             <RecentSection />
-            <LanguageSection preview={preview} />
+            {languageSound && (
+              <LanguageSection sound={languageSound} preview={preview} />
+            )}
             <UploadCard />
           </>
         ) : (

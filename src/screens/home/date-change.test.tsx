@@ -26,6 +26,15 @@ it('features the next sound at UTC midnight', async () => {
   expect(screen.getByLabelText('Play Fridge Raid')).toBeOnTheScreen();
 });
 
+it('stops the preview of a sound whose card is replaced at UTC midnight', async () => {
+  const { audio } = await launchToHome(
+    createServicesAt('2027-01-10T23:59:59Z'),
+  );
+  await press('Play The Last Slice');
+  await advanceTime(1000);
+  expect(audio.getPlayingPaths()).toEqual([]);
+});
+
 it('moves the lock at UTC midnight', async () => {
   await launchToHome(createServicesAt('2027-01-10T23:59:59Z'));
   await press('Library', 'tab');

@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Video from 'lucide-react-native/icons/video';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import type { Sound } from '../../../api/types';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { GradientSurface } from '../../../components/GradientSurface';
+import { Icon } from '../../../components/Icon';
 import { Overline } from '../../../components/Overline';
 import { Text } from '../../../components/Text';
 import { Waveform } from '../../../components/Waveform';
@@ -34,6 +37,7 @@ export function DailySoundCard({
   preview,
 }: DailySoundCardProps): React.JSX.Element {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openCamera = useOpenCamera();
   const title = useSoundTitle(sound);
   const soundRef = { type: 'library', id: sound.id } as const;
@@ -56,12 +60,22 @@ export function DailySoundCard({
       className="gap-3 rounded-[28px] p-5"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Overline label={t('home.soundOfTheDay')} color="white" />
+        <Overline
+          role="heading"
+          label={t('home.soundOfTheDay')}
+          color="white"
+        />
         {isFreeToday && (
           <Badge label={t('sound.freeToday')} variant="overlay" />
         )}
       </View>
-      <View className="gap-2">
+      <Pressable
+        role="button"
+        onPress={() =>
+          navigation.navigate('SoundDetail', { soundId: sound.id })
+        }
+        className="gap-2 active:opacity-70"
+      >
         <Text
           variant="title"
           color="white"
@@ -71,10 +85,13 @@ export function DailySoundCard({
         >
           {headline}
         </Text>
-        <Text variant="label" color="white">
-          {details.join(' · ')}
-        </Text>
-      </View>
+        <View className="flex-row items-center gap-1">
+          <Text variant="label" color="white" className="shrink">
+            {details.join(' · ')}
+          </Text>
+          <Icon icon={ChevronRight} size={16} color="white" />
+        </View>
+      </Pressable>
       <Waveform
         peaks={sound.waveformPeaks}
         color="white"

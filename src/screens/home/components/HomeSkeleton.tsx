@@ -1,6 +1,6 @@
 import React from 'react';
 import { View } from 'react-native';
-import { SOUND_MOODS } from '../../../catalog/manifest-cache';
+import { SOUND_MOODS } from '../../../catalog/manifest-schema';
 
 export function HomeSkeleton(): React.JSX.Element {
   return (

@@ -1,25 +1,22 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import type { Sound } from '../../../api/types';
 import { Card } from '../../../components/Card';
 import type { SoundPreview } from '../../../playback/use-sound-preview';
 import { BrowseRow } from '../../../sounds/components/BrowseRow';
 import { getQuote } from '../get-quote';
-import { selectLanguageSound } from '../home-selectors';
 import { HomeSection } from './HomeSection';
 
 interface LanguageSectionProps {
+  sound: Sound;
   preview: SoundPreview;
 }
 
 export function LanguageSection({
+  sound,
   preview,
-}: LanguageSectionProps): React.JSX.Element | null {
+}: LanguageSectionProps): React.JSX.Element {
   const { t } = useTranslation();
-  const sound = useSelector(selectLanguageSound);
-  if (!sound) {
-    return null;
-  }
   const quote = getQuote(sound.transcript);
   return (
     <HomeSection title={t('home.inYourLanguage')}>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { SOUND_MOODS } from '../../../catalog/manifest-cache';
+import { SOUND_MOODS } from '../../../catalog/manifest-schema';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { MOOD_ICONS } from '../../../sounds/sound-icons';

@@ -2,25 +2,13 @@ import Heart from 'lucide-react-native/icons/heart';
 import SearchX from 'lucide-react-native/icons/search-x';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectSounds } from '../../../catalog/catalog-slice';
 import { selectFavoriteIds } from '../../../catalog/sound-lists-slice';
 import { CatalogPlaceholder } from '../../../components/CatalogPlaceholder';
 import { EmptyState } from '../../../components/EmptyState';
 import type { LibraryFilter } from '../hooks/use-filtered-sounds';
-
-const SKELETON_TITLE_WIDTHS = [148, 112, 172, 128, 156, 104, 140];
-
-const skeleton = SKELETON_TITLE_WIDTHS.map(width => (
-  <View key={width} className="h-[72px] flex-row items-center gap-3.5">
-    <View className="h-14 w-14 rounded-[15px] bg-control" />
-    <View className="gap-2">
-      <View className="h-3.5 rounded-full bg-control" style={{ width }} />
-      <View className="h-3 w-20 rounded-full bg-control" />
-    </View>
-  </View>
-));
+import { LibrarySkeleton } from './LibrarySkeleton';
 
 interface LibraryEmptyStateProps {
   filter: LibraryFilter;
@@ -37,7 +25,7 @@ export function LibraryEmptyState({
   const action = { label: t('library.showAll'), onPress: onClearFilter };
 
   if (sounds.length === 0) {
-    return <CatalogPlaceholder skeleton={skeleton} />;
+    return <CatalogPlaceholder skeleton={<LibrarySkeleton />} />;
   }
   if (filter.isFavoritesOnly && !sounds.some(({ id }) => favoriteIds.has(id))) {
     return (

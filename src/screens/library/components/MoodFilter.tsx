@@ -1,8 +1,9 @@
 import React, { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { SoundMood } from '../../../api/types';
-import { SOUND_MOODS } from '../../../catalog/manifest-cache';
+import { SOUND_MOODS } from '../../../catalog/manifest-schema';
 import { Chip } from '../../../components/Chip';
 
 /** Shows part of the chip before the selected one. */
@@ -19,15 +20,21 @@ export function MoodFilter({
 }: MoodFilterProps): React.JSX.Element {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
-  const [offsetsByKey, setOffsetsByKey] = useState<Record<string, number>>({});
-  const selectedOffset = offsetsByKey[selectedMood ?? 'all'] ?? 0;
+  const [offsetsByKey, setOffsetsByKey] = useState<
+    Partial<Record<string, number>>
+  >({});
+  const selectedOffset = offsetsByKey[selectedMood ?? 'all'];
+  const isMotionReduced = useReducedMotion();
 
   // A mood chosen on Home can be beyond the edge of the screen.
   useEffect(() => {
-    scrollRef.current?.scrollTo({
-      x: Math.max(selectedOffset - SCROLL_MARGIN, 0),
-    });
-  }, [selectedOffset]);
+    if (selectedOffset !== undefined) {
+      scrollRef.current?.scrollTo({
+        x: Math.max(selectedOffset - SCROLL_MARGIN, 0),
+        animated: !isMotionReduced,
+      });
+    }
+  }, [isMotionReduced, selectedOffset]);
 
   return (
     <View role="radiogroup" aria-label={t('library.mood')}>

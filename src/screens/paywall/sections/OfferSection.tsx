@@ -1,6 +1,7 @@
 import React, { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import {
   selectPlans,
@@ -24,6 +25,7 @@ export function OfferSection(): React.JSX.Element {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const purchaseStatus = useSelector(selectPurchaseStatus);
   const plans = useSelector(selectPlans);
@@ -34,7 +36,7 @@ export function OfferSection(): React.JSX.Element {
   /** A notice pushes the purchase button down, on a short screen out of view. */
   function scrollToNotice(): void {
     if (purchaseStatus === 'pending' || purchaseStatus === 'failed') {
-      scrollRef.current?.scrollToEnd();
+      scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
     }
   }
 
