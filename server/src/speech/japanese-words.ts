@@ -1,7 +1,5 @@
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
-import { promisify } from 'node:util';
-import kuromoji, { type IpadicFeatures, type Tokenizer } from 'kuromoji';
+import type { IpadicFeatures } from 'kuromoji';
+import { Piscina } from 'piscina';
 import { hasLetterOrDigit } from './spoken-text.js';
 
 export interface WordReading {
@@ -15,14 +13,21 @@ const DEPENDENT_TAGS = ['助詞', '助動詞', '接尾'];
 const PREFIX_TAG = '接頭詞';
 const MAX_WORD_LENGTH = 6;
 
-let tokenizerPromise: Promise<Tokenizer<IpadicFeatures>> | undefined;
+/**
+ * The dictionary takes 2 s and 300 MB, so it loads on first use. It has its own
+ * thread, because it would slow every garbage collection during synthesis.
+ */
+let tokenizer: Piscina<string, IpadicFeatures[]> | undefined;
 
 /** Splits Japanese into content words, each with the particles and endings that follow it. */
 export async function splitJapaneseWords(text: string): Promise<WordReading[]> {
-  tokenizerPromise ??= loadTokenizer();
-  const tokenizer = await tokenizerPromise;
+  tokenizer ??= new Piscina({
+    filename: new URL('kuromoji-worker.js', import.meta.url).href,
+    minThreads: 1,
+    maxThreads: 1,
+  });
   // Kuromoji miscounts surrogate pairs and fails on NUL. Spaces keep the offsets.
-  const tokens = tokenizer.tokenize(text.replace(/[\ud800-\udfff\0]/g, ' '));
+  const tokens = await tokenizer.run(text.replace(/[\ud800-\udfff\0]/g, ' '));
 
   const words: WordReading[] = [];
   let offset = 0;
@@ -66,15 +71,4 @@ function continuesWord(
     splitsSyllable ||
     (isDependent && word.text.length + tokenText.length <= MAX_WORD_LENGTH)
   );
-}
-
-/** Takes about 2 s and 300 MB, so it runs on the first Japanese text. */
-function loadTokenizer(): Promise<Tokenizer<IpadicFeatures>> {
-  const manifestPath = createRequire(import.meta.url).resolve(
-    'kuromoji/package.json',
-  );
-  const builder = kuromoji.builder({
-    dicPath: join(dirname(manifestPath), 'dict'),
-  });
-  return promisify(builder.build.bind(builder))();
 }
