@@ -5,6 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './src/components/ToastHost';
+import { LanguageDirectionProvider } from './src/direction/LanguageDirectionProvider';
 import { i18n } from './src/i18n/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services/services';
@@ -14,21 +15,26 @@ import { SystemThemeProvider } from './src/theme/SystemThemeProvider';
 
 interface AppProps {
   services: Services;
+  /** What the entry point renders inside the providers, above the screens. */
+  children?: React.ReactNode;
 }
 
-export function App({ services }: AppProps): React.JSX.Element {
+export function App({ services, children }: AppProps): React.JSX.Element {
   return (
     <ServicesContext.Provider value={services}>
       <StoreProvider>
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider>
-              <SystemThemeProvider>
-                <BottomSheetModalProvider>
-                  <RootNavigator />
-                </BottomSheetModalProvider>
-                <ToastHost />
-              </SystemThemeProvider>
+              <LanguageDirectionProvider>
+                <SystemThemeProvider>
+                  <BottomSheetModalProvider>
+                    <RootNavigator />
+                  </BottomSheetModalProvider>
+                  <ToastHost />
+                  {children}
+                </SystemThemeProvider>
+              </LanguageDirectionProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>

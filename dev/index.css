@@ -22,3 +22,27 @@ body,
   height: 100%;
   object-fit: cover;
 }
+
+/* On a phone, the text alignments `left` and `right` mean start and end. */
+[style*='direction: ltr'] {
+  --text-start: left;
+  --text-end: right;
+}
+
+[style*='direction: rtl'] {
+  --text-start: right;
+  --text-end: left;
+}
+
+.text-left:not(.text-center) {
+  text-align: var(--text-start);
+}
+
+.text-right:not(.text-center) {
+  text-align: var(--text-end);
+}
+
+/* Phones apply a color matrix to sRGB values; a browser's default is linear RGB. */
+filter {
+  color-interpolation-filters: sRGB;
+}

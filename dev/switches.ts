@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../src/i18n/languages';
 import type { Unsubscribe } from '../src/services/subscription';
 import { subscribeToEvent } from './subscribe-to-event';
 
@@ -84,14 +85,18 @@ export const SWITCHES = {
   locale: {
     group: 'Device',
     label: 'Locale',
-    values: ['browser', ...'ar de en es fr hi id ja ko pt tr'.split(' ')],
+    values: ['browser', ...LANGUAGES],
     requiresRestart: true,
+  },
+  language: {
+    group: 'Device',
+    label: 'Change the app’s language',
+    values: ['unchanged', ...LANGUAGES],
   },
   insets: {
     group: 'Device',
     label: 'Safe-area insets',
     values: ['auto', 'notch', 'status-bar', 'none'],
-    requiresRestart: true,
   },
 } as const satisfies Record<string, SwitchDefinition>;
 

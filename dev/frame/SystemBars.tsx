@@ -1,24 +1,17 @@
 import type { JSX } from 'react';
-import { getSwitch } from '../switches';
+import { useSwitch } from '../use-switch';
+import { useScreenForeground } from './use-screen-foreground';
 import './system-bars.css';
 
-function getInsetsName(): string {
-  const name = getSwitch('insets');
-  if (name !== 'auto') {
-    return name;
-  }
-  return window.top === window ? 'none' : 'notch';
+interface BarsProps {
+  insetsName: string;
 }
 
-/** Draws a status bar and a home indicator; their styles also set the safe-area insets. */
-export function SystemBars(): JSX.Element | null {
-  const insetsName = getInsetsName();
-  if (insetsName === 'none') {
-    return null;
-  }
+function Bars({ insetsName }: BarsProps): JSX.Element {
+  const color = useScreenForeground();
   return (
-    <>
-      <div className="status-bar" data-insets={insetsName} aria-hidden>
+    <div dir="ltr" style={{ color }} aria-hidden>
+      <div className="status-bar" data-insets={insetsName}>
         <svg width="40" height="14" fill="currentColor">
           <text y="12.5">9:41</text>
         </svg>
@@ -38,6 +31,14 @@ export function SystemBars(): JSX.Element | null {
         </svg>
       </div>
       {insetsName === 'notch' && <div className="home-indicator" />}
-    </>
+    </div>
   );
+}
+
+/** Draws a status bar and a home indicator; their styles also set the safe-area insets. */
+export function SystemBars(): JSX.Element | null {
+  const switchValue = useSwitch('insets');
+  const automaticName = window.top === window ? 'none' : 'notch';
+  const insetsName = switchValue === 'auto' ? automaticName : switchValue;
+  return insetsName === 'none' ? null : <Bars insetsName={insetsName} />;
 }

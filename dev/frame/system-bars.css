@@ -21,8 +21,6 @@ body:has([data-insets]) > [style*='safe-area-inset-top'] {
 .home-indicator {
   position: fixed;
   z-index: 10000;
-  color: white;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 

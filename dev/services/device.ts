@@ -20,6 +20,10 @@ export const device: Device = {
   getAppVersion: () => version,
   getFreeStorageBytes: async () =>
     isSwitchOn('lowStorage') ? LOW_FREE_BYTES : NORMAL_FREE_BYTES,
+  setInterfaceLanguage(language, direction) {
+    document.documentElement.lang = language;
+    document.documentElement.dir = direction;
+  },
   // A computer's display does not lock within the length of a take.
   setKeepAwake() {},
   /** Simulates a user who grants every permission and returns to the app. */

@@ -1,25 +1,28 @@
-import { expect, test } from '../support/test';
+import { expect, test, TRANSIENT } from '../support/test';
 
-test('camera ready, counting down and recording', async ({
-  app,
-  page,
-  saveScreenshot,
-}) => {
+test('camera ready', async ({ app, page, saveScreenshot }) => {
   await app.launchToCamera();
   await expect(app.getButton('Record')).toBeEnabled();
   await page.getByRole('radio', { name: 'Vivid' }).click();
   await saveScreenshot('camera-ready');
+});
 
-  await page.getByRole('radio', { name: '2×' }).click();
+test('camera counting down', TRANSIENT, async ({ app, saveScreenshot }) => {
+  await app.launchToCamera({ cameraDelay: '1600' });
   await app.pressButton('Record');
   await expect(app.getButton('Cancel')).toBeEnabled();
   await saveScreenshot('camera-countdown');
+});
 
+test('camera recording', TRANSIENT, async ({ app, page, saveScreenshot }) => {
+  await app.launchToCamera();
+  await app.selectOption('2×');
+  await app.pressButton('Record');
   await expect(page.getByRole('timer')).toContainText(/0:0[3-9] \//);
   await saveScreenshot('camera-recording');
 });
 
-test('camera rehearsing', async ({ app, page, saveScreenshot }) => {
+test('camera rehearsing', TRANSIENT, async ({ app, page, saveScreenshot }) => {
   await app.launchToCamera();
   await app.pressButton('Rehearse');
   await page.waitForTimeout(1200);

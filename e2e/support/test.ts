@@ -1,6 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 import type { SwitchValues } from '../../dev/switches';
 import { AppDriver } from './app-driver';
+import { applyAppearance } from './apply-appearance';
+import { findAccessibilityProblems } from './find-accessibility-problems';
+import {
+  DEFAULT_APPEARANCE,
+  type Appearance,
+  type ScreenshotVariant,
+} from './screenshot-variants';
 
 export const DEFAULT_SOUND_ID = 'the-last-slice';
 
@@ -10,20 +17,22 @@ const SHEET_INPUT_WARNING = 'could not find scrollable ref!';
 export interface TestOptions {
   /** The preview switches that `app.launch` starts from. */
   defaultSwitches: SwitchValues;
-  /** Appended to each screenshot's file name. */
-  screenshotSuffix: string;
+  /** The appearance between screenshots. It is English, so that locators match. */
+  scenarioAppearance: Appearance;
+  screenshotVariants: ScreenshotVariant[];
 }
 
 interface Fixtures {
   app: AppDriver;
-  /** Writes the viewport to out/screenshots/<name>.png. */
+  /** Checks each variant with axe-core and writes it to out/screenshots/<name>.<variant>.png. */
   saveScreenshot(name: string): Promise<void>;
   checkConsole: void;
 }
 
 export const test = base.extend<TestOptions & Fixtures>({
   defaultSwitches: [{}, { option: true }],
-  screenshotSuffix: ['', { option: true }],
+  scenarioAppearance: [DEFAULT_APPEARANCE, { option: true }],
+  screenshotVariants: [[], { option: true }],
 
   app: async ({ page, defaultSwitches }, provide) => {
     const app = new AppDriver(page, defaultSwitches);
@@ -32,13 +41,23 @@ export const test = base.extend<TestOptions & Fixtures>({
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
-  saveScreenshot: ({ page, screenshotSuffix }, provide) =>
+  saveScreenshot: ({ page, scenarioAppearance, screenshotVariants }, provide) =>
     provide(async name => {
-      await page.evaluate(() => document.fonts.ready);
-      await page.screenshot({
-        path: `out/screenshots/${name}${screenshotSuffix}.png`,
-        animations: 'disabled',
-      });
+      const variants = screenshotVariants.filter(
+        ({ screenshotNames }) => screenshotNames?.includes(name) ?? true,
+      );
+      for (const variant of variants) {
+        const fileName = `${name}.${variant.name}.png`;
+        await applyAppearance(page, variant);
+        await page.screenshot({
+          path: `out/screenshots/${fileName}`,
+          animations: 'disabled',
+        });
+        expect
+          .soft(await findAccessibilityProblems(page), `axe-core: ${fileName}`)
+          .toEqual([]);
+      }
+      await applyAppearance(page, scenarioAppearance);
     }),
 
   checkConsole: [
@@ -63,3 +82,4 @@ export const test = base.extend<TestOptions & Fixtures>({
 });
 
 export { expect };
+export { TRANSIENT } from './screenshot-variants';

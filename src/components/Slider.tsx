@@ -1,6 +1,7 @@
 import NativeSlider from '@react-native-community/slider';
 import React, { useState } from 'react';
 import { View } from 'react-native';
+import { LeftToRightView } from '../direction/LeftToRightView';
 import { usePalette } from '../theme/theme';
 
 const THUMB_SIZE = 24;
@@ -41,7 +42,7 @@ export function Slider({
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);
   const range = maximum - minimum;
   const fillStyle = {
-    start: `${(100 * (Math.min(value, 0) - minimum)) / range}%`,
+    left: `${(100 * (Math.min(value, 0) - minimum)) / range}%`,
     width: `${(100 * Math.abs(value)) / range}%`,
   } as const;
   // The library treats a value of 0 as unset, so it gets step indexes that start at 0.
@@ -57,7 +58,7 @@ export function Slider({
   }
 
   return (
-    <View
+    <LeftToRightView
       accessible
       role="slider"
       aria-label={label}
@@ -99,6 +100,6 @@ export function Slider({
           style={TOUCH_TARGET}
         />
       </View>
-    </View>
+    </LeftToRightView>
   );
 }

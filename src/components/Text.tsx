@@ -37,7 +37,10 @@ export interface TextProps extends NativeTextProps {
   color?: ColorToken;
 }
 
-/** `variant` and `color` set the type; `className` is for layout and alignment. */
+/**
+ * `variant` and `color` set the type; `className` is for layout and alignment.
+ * React Native reads `text-left` as the layout's start, and `text-right` as its end.
+ */
 export function Text({
   variant = 'body',
   color = 'foreground',
@@ -57,7 +60,7 @@ export function Text({
   };
   return (
     <NativeText
-      className={`${classes} ${className}`}
+      className={`text-left ${classes} ${className}`}
       style={[textStyle, style]}
       {...props}
     />

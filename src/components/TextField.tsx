@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import React from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { useIsRightToLeft } from '../direction/direction';
 import { usePalette, useThemeScheme } from '../theme/theme';
 
 const BASE_STYLE: TextStyle = {
@@ -28,6 +29,8 @@ export function TextField({
   ...props
 }: TextFieldProps): React.JSX.Element {
   const palette = usePalette();
+  // Unlike Text, an input does not swap `left` and `right` with the layout.
+  const textAlign = useIsRightToLeft() ? 'right' : 'left';
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
   return (
     <Input
@@ -36,7 +39,7 @@ export function TextField({
       placeholderTextColor={palette.muted}
       cursorColor={palette['primary-text']}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      style={[BASE_STYLE, { color: palette.foreground }, style]}
+      style={[BASE_STYLE, { color: palette.foreground, textAlign }, style]}
       {...props}
     />
   );

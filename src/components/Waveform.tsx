@@ -7,6 +7,7 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { LeftToRightView } from '../direction/LeftToRightView';
 import { usePalette, type ColorToken } from '../theme/theme';
 import { ProgressClip } from './ProgressClip';
 import { BAR_WIDTH, createWaveformPath } from './waveform-path';
@@ -60,7 +61,7 @@ export function Waveform({
     </Svg>
   );
   return (
-    <View
+    <LeftToRightView
       aria-hidden
       className="pointer-events-none items-center self-stretch"
       style={{ height }}
@@ -80,6 +81,6 @@ export function Waveform({
           />
         </Animated.View>
       )}
-    </View>
+    </LeftToRightView>
   );
 }

@@ -32,6 +32,9 @@ export function createDevice(): Device {
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
     getAppVersion: () => `${getVersion()} (${getBuildNumber()})`,
     getFreeStorageBytes,
+    // A phone's window has no direction to set: each native view takes its own from
+    // the layout, and the navigation stack takes it from NavigationContainer.
+    setInterfaceLanguage() {},
     setKeepAwake: isEnabled => keepAwake.setEnabled(isEnabled),
     openSettings: () => Linking.openSettings(),
     subscribeToForeground,

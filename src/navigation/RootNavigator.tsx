@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React, { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useDirection } from '../direction/direction';
 import {
   relaunchRequested,
   selectLaunchStatus,
@@ -32,6 +33,7 @@ export function RootNavigator(): React.JSX.Element | null {
   const dispatch = useDispatch();
   const launchStatus = useSelector(selectLaunchStatus);
   const hasFinishedOnboarding = useSelector(selectHasFinishedOnboarding);
+  const direction = useDirection();
   const { background } = usePalette();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
@@ -48,7 +50,7 @@ export function RootNavigator(): React.JSX.Element | null {
     return <DeletionScreen hasFailed={launchStatus === 'deletionFailed'} />;
   }
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} direction={direction}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasFinishedOnboarding ? (
           <>

@@ -1,3 +1,4 @@
+import type { Direction } from '../direction/direction';
 import type { Unsubscribe } from './subscription';
 
 export interface Device {
@@ -8,6 +9,8 @@ export interface Device {
   /** The version and build number, such as `1.0 (12)`. */
   getAppVersion(): string;
   getFreeStorageBytes(): Promise<number>;
+  /** Tells the window that hosts the root view which language the app shows. */
+  setInterfaceLanguage(language: string, direction: Direction): void;
   setKeepAwake(isEnabled: boolean): void;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;

@@ -8,6 +8,7 @@ export function createFakeDevice() {
     getTimeZone: jest.fn(() => 'UTC'),
     getAppVersion: () => '1.0 (12)',
     getFreeStorageBytes: jest.fn(async () => 10_000_000_000),
+    setInterfaceLanguage: jest.fn(),
     setKeepAwake: jest.fn(),
     openSettings: jest.fn(async () => {}),
     subscribeToForeground: foreground.subscribe,

@@ -5,6 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { Card } from '../../../components/Card';
 import { Overline } from '../../../components/Overline';
 import { Text } from '../../../components/Text';
+import { LeftToRightView } from '../../../direction/LeftToRightView';
 import { formatDuration } from '../../../i18n/format-duration';
 import type { ImportSource } from '../../../user-sounds/import-source';
 import {
@@ -14,7 +15,6 @@ import {
   getMaxStartMs,
   type ImportWindow,
 } from '../../../user-sounds/import-window';
-import { useTimeAxisClass } from '../hooks/use-time-axis-class';
 import { StepButton } from './StepButton';
 import { WindowDetail } from './WindowDetail';
 import { WindowSlider } from './WindowSlider';
@@ -37,7 +37,6 @@ export function WindowEditor({
   onMove,
 }: WindowEditorProps): React.JSX.Element {
   const { t, i18n } = useTranslation();
-  const timeAxisClass = useTimeAxisClass();
   const maxStartMs = getMaxStartMs(source.durationMs);
   const isMovable = maxStartMs > 0;
   const start = formatPreciseTime(window.startMs, i18n.language);
@@ -90,11 +89,11 @@ export function WindowEditor({
           height={isMovable ? 40 : 104}
           onMove={onMove}
         />
-        <View className={`items-center justify-center gap-1 ${timeAxisClass}`}>
+        <LeftToRightView className="flex-row items-center justify-center gap-1">
           {[-COARSE_STEP_MS, -FINE_STEP_MS].map(renderStepButton)}
           {previewButton}
           {[FINE_STEP_MS, COARSE_STEP_MS].map(renderStepButton)}
-        </View>
+        </LeftToRightView>
       </Card>
     </View>
   );

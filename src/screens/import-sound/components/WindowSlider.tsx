@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '../../../components/Text';
+import { LeftToRightView } from '../../../direction/LeftToRightView';
 import { Waveform } from '../../../components/Waveform';
 import { formatDuration } from '../../../i18n/format-duration';
 import {
@@ -14,7 +15,6 @@ import {
   getMaxStartMs,
   type ImportWindow,
 } from '../../../user-sounds/import-window';
-import { useTimeAxisClass } from '../hooks/use-time-axis-class';
 
 const WAVEFORM_HEIGHT = 76;
 const DRAG_THRESHOLD = 4;
@@ -40,7 +40,6 @@ export function WindowSlider({
   onMove,
 }: WindowSliderProps): React.JSX.Element {
   const { t } = useTranslation();
-  const timeAxisClass = useTimeAxisClass();
   const [width, setWidth] = useState(1);
   const grabOffsetRef = useRef(0);
   const peaks = useMemo(
@@ -86,7 +85,7 @@ export function WindowSlider({
   }
 
   return (
-    <View className="mt-3">
+    <LeftToRightView className="mt-3">
       <GestureDetector gesture={Gesture.Race(pan, tap)}>
         <View
           accessible
@@ -117,13 +116,13 @@ export function WindowSlider({
           </View>
         </View>
       </GestureDetector>
-      <View aria-hidden className={`mt-1 justify-between ${timeAxisClass}`}>
+      <View aria-hidden className="mt-1 flex-row justify-between">
         {[0, source.durationMs].map(timeMs => (
           <Text key={timeMs} variant="detail" color="muted">
             {formatDuration(timeMs)}
           </Text>
         ))}
       </View>
-    </View>
+    </LeftToRightView>
   );
 }

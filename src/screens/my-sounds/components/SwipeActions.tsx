@@ -2,13 +2,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import React, { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../../components/Icon';
 import { SURFACES } from '../../../components/surface-variants';
 import { Text } from '../../../components/Text';
+import { useDirection } from '../../../direction/direction';
+import { DirectionView } from '../../../direction/DirectionView';
+import { LeftToRightView } from '../../../direction/LeftToRightView';
 
 const ACTIONS = [
   {
@@ -39,12 +42,17 @@ export function SwipeActions({
   onAction,
   children,
 }: SwipeActionsProps): React.JSX.Element {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const direction = useDirection();
   const rowRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
 
   const renderActions = (): React.JSX.Element => (
-    <View aria-hidden={!isOpen} className="flex-row">
+    <DirectionView
+      direction={direction}
+      aria-hidden={!isOpen}
+      className="flex-row"
+    >
       {ACTIONS.map(({ name, icon, labelKey, surface }) => (
         <Pressable
           key={name}
@@ -66,7 +74,7 @@ export function SwipeActions({
           </Text>
         </Pressable>
       ))}
-    </View>
+    </DirectionView>
   );
 
   function handleOpen(): void {
@@ -84,19 +92,27 @@ export function SwipeActions({
     setIsOpen(false);
   }
 
-  const isRightToLeft = i18n.dir() === 'rtl';
+  const isRightToLeft = direction === 'rtl';
+  // Swipeable positions and measures its actions for a left-to-right layout.
   return (
-    <Swipeable
-      ref={rowRef}
-      renderLeftActions={isRightToLeft ? renderActions : undefined}
-      renderRightActions={isRightToLeft ? undefined : renderActions}
-      overshootLeft={false}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={handleOpen}
-      onSwipeableWillOpen={handleOpen}
-      onSwipeableWillClose={handleClose}
-    >
-      <View className="bg-background pe-2 ps-5">{children(isOpen)}</View>
-    </Swipeable>
+    <LeftToRightView>
+      <Swipeable
+        ref={rowRef}
+        renderLeftActions={isRightToLeft ? renderActions : undefined}
+        renderRightActions={isRightToLeft ? undefined : renderActions}
+        overshootLeft={false}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={handleOpen}
+        onSwipeableWillOpen={handleOpen}
+        onSwipeableWillClose={handleClose}
+      >
+        <DirectionView
+          direction={direction}
+          className="bg-background pe-2 ps-5"
+        >
+          {children(isOpen)}
+        </DirectionView>
+      </Swipeable>
+    </LeftToRightView>
   );
 }

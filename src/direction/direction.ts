@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+
+export type Direction = 'ltr' | 'rtl';
+
+export const DirectionContext = createContext<Direction>('ltr');
+
+/** Returns the direction of the nearest `DirectionView`. Never read `I18nManager`. */
+export function useDirection(): Direction {
+  return useContext(DirectionContext);
+}
+
+export function useIsRightToLeft(): boolean {
+  return useDirection() === 'rtl';
+}
