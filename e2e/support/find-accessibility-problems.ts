@@ -7,6 +7,8 @@ const HTML_EXCERPT_LENGTH = 200;
 export async function findAccessibilityProblems(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
+    // It demands a keyboard tab stop, which a touch screen does not use.
+    .disableRules('scrollable-region-focusable')
     // The other mode opens a second page, and is needed only for cross-origin frames.
     .setLegacyMode()
     .analyze();

@@ -22,7 +22,7 @@ export function Chip({
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      className={`min-h-11 min-w-11 items-center justify-center rounded-full px-4 active:opacity-70 ${backgroundClass}`}
+      className={`min-h-11 min-w-11 items-center justify-center rounded-full px-4 py-2 active:opacity-70 ${backgroundClass}`}
     >
       <Text variant="label" color={contentColor}>
         {label}

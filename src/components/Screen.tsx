@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import React from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemeScheme } from '../theme/theme';
 import { ThemeProvider } from '../theme/ThemeProvider';
+import { ThemedStatusBar } from './ThemedStatusBar';
 
 const MIN_TOP_PADDING = 12;
 const MIN_BOTTOM_PADDING = 16;
@@ -34,11 +35,7 @@ export function Screen({
   };
   return (
     <ThemeProvider scheme={scheme}>
-      {isFocused && (
-        <StatusBar
-          barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
-        />
-      )}
+      {isFocused && <ThemedStatusBar />}
       <View className="absolute inset-0 bg-background">{backdrop}</View>
       <View className="flex-1" style={padding}>
         {children}

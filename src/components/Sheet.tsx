@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import React, { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,16 +12,30 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../services/services-context';
 import { usePalette, useThemeScheme } from '../theme/theme';
 import { ThemeProvider } from '../theme/ThemeProvider';
+import { useHideScreens } from './SheetHost';
 import { Text } from './Text';
 
 const CORNER_RADII = {
   borderTopLeftRadius: 28,
   borderTopRightRadius: 28,
-  borderBottomLeftRadius: 0,
-  borderBottomRightRadius: 0,
 };
 /** The sheet follows only vertical drags, so a slider or a strip inside it keeps horizontal ones. */
 const DRAG_THRESHOLD: [number, number] = [-10, 10];
+
+// The library's own background and handle are adjustable controls with English labels.
+function SheetBackground({
+  style,
+}: BottomSheetBackgroundProps): React.JSX.Element {
+  return <View className="pointer-events-none" style={style} />;
+}
+
+function SheetHandle(): React.JSX.Element {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-8 rounded-full bg-muted" />
+    </View>
+  );
+}
 
 export interface SheetProps {
   isOpen: boolean;
@@ -48,6 +63,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+
+  useHideScreens(isOpen);
 
   useEffect(() => {
     if (isOpen) {
@@ -101,7 +118,8 @@ export function Sheet({
         backgroundColor: palette.card,
         ...CORNER_RADII,
       }}
-      handleIndicatorStyle={{ backgroundColor: palette.muted }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <ThemeProvider scheme={scheme} className="grow">
@@ -109,6 +127,7 @@ export function Sheet({
             role="dialog"
             aria-modal
             aria-label={title}
+            onAccessibilityEscape={onClose}
             className="px-5"
             style={{ paddingBottom: insets.bottom + 16 }}
           >

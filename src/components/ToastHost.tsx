@@ -4,16 +4,35 @@ import Info from 'lucide-react-native/icons/info';
 import type { LucideIcon } from 'lucide-react-native';
 import React from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-function renderToast(icon: LucideIcon, message = ''): React.ReactNode {
+/** A header and its top padding, so that a toast leaves the header's buttons free. */
+const HEADER_CLEARANCE = 72;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
+/**
+ * The library keeps the last toast mounted. `showToast` announces it once; the `alert`
+ * role announces nothing on a phone.
+ */
+function renderToast(
+  icon: LucideIcon,
+  { text1: message, isVisible }: ToastConfigParams<unknown>,
+): React.ReactNode {
+  if (!message) {
+    return null;
+  }
   return (
     <View
       role="alert"
       accessible
+      aria-hidden={!isVisible}
       className="mx-5 min-h-12 flex-row items-center gap-2.5 rounded-3xl bg-foreground px-4 py-3"
     >
       <Icon icon={icon} size={18} color="background" />
@@ -25,12 +44,19 @@ function renderToast(icon: LucideIcon, message = ''): React.ReactNode {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => renderToast(CircleCheck, text1),
-  info: ({ text1 }) => renderToast(Info, text1),
-  error: ({ text1 }) => renderToast(CircleAlert, text1),
+  success: params => renderToast(CircleCheck, params),
+  info: params => renderToast(Info, params),
+  error: params => renderToast(CircleAlert, params),
 };
 
 export function ToastHost(): React.JSX.Element {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 12} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + HEADER_CLEARANCE}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
 }

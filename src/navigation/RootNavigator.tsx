@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React, { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { useDirection } from '../direction/direction';
 import {
@@ -34,6 +35,7 @@ export function RootNavigator(): React.JSX.Element | null {
   const launchStatus = useSelector(selectLaunchStatus);
   const hasFinishedOnboarding = useSelector(selectHasFinishedOnboarding);
   const direction = useDirection();
+  const isMotionReduced = useReducedMotion();
   const { background } = usePalette();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
@@ -51,7 +53,12 @@ export function RootNavigator(): React.JSX.Element | null {
   }
   return (
     <NavigationContainer theme={theme} direction={direction}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}
+      >
         {hasFinishedOnboarding ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -81,7 +88,9 @@ export function RootNavigator(): React.JSX.Element | null {
             <Stack.Screen
               name="Paywall"
               component={PaywallScreen}
-              options={{ animation: 'slide_from_bottom' }}
+              options={{
+                animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+              }}
             />
           </>
         ) : (

@@ -58,6 +58,7 @@ export function TabBar({
               variant="caption"
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}
             >
               {t(labelKey)}
