@@ -1,4 +1,8 @@
-import type { Project, ViewportSize } from '@playwright/test';
+import type {
+  PlaywrightTestOptions,
+  Project,
+  ViewportSize,
+} from '@playwright/test';
 import type { SwitchValue } from '../../dev/switches';
 import type { TestOptions } from './test';
 
@@ -82,7 +86,7 @@ function createProject(
   name: string,
   appearance: Appearance,
   screenshotVariants: ScreenshotVariant[],
-): Project<TestOptions> {
+): Project<PlaywrightTestOptions & TestOptions> {
   const { viewport, colorScheme, insets } = appearance;
   return {
     name,
@@ -102,7 +106,9 @@ function createProject(
 const selectedVariants = selectVariants();
 const transientPattern = new RegExp(TRANSIENT.tag);
 
-export const SCREENSHOT_PROJECTS: Project<TestOptions>[] = [
+export const SCREENSHOT_PROJECTS: Project<
+  PlaywrightTestOptions & TestOptions
+>[] = [
   {
     ...createProject('screenshots', DEFAULT_APPEARANCE, selectedVariants),
     grepInvert: transientPattern,
