@@ -1,6 +1,0 @@
-export const tabs = {
-  home: 'Home',
-  library: 'Library',
-  mySounds: 'My sounds',
-  myDubs: 'My Dubs',
-} as const;
