@@ -11,7 +11,7 @@ export const SURFACES = {
   secondary: { backgroundClass: 'bg-control', contentColor: 'foreground' },
   inverse: { backgroundClass: 'bg-foreground', contentColor: 'background' },
   white: { backgroundClass: 'bg-white', contentColor: 'ink' },
-  overlay: { backgroundClass: 'bg-scrim/50', contentColor: 'white' },
+  overlay: { backgroundClass: 'bg-scrim/60', contentColor: 'white' },
   destructive: {
     backgroundClass: 'bg-destructive-fill',
     contentColor: 'white',

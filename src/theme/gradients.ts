@@ -15,15 +15,15 @@ export const GRADIENTS = {
 
 export type GradientName = keyof typeof GRADIENTS;
 
-/** The same hues, darkened until white text on either end has a contrast of 4.5. */
+/** The same hues, darkened until white text has a contrast of 4.5, also under the highlight. */
 export const TEXT_SAFE_GRADIENTS: Record<GradientName, GradientColors> = {
-  dramatic: ['#7032F5', '#DB1F58'],
-  funny: ['#C24E00', '#DB1F58'],
-  hype: ['#D91575', '#7032F5'],
-  sassy: ['#C91F88', '#CC4020'],
-  chill: ['#087C88', '#3550F0'],
-  sweet: ['#09805A', '#0A7596'],
-  brand: ['#DB1F58', '#7032F5'],
-  danger: ['#D92D20', '#C0271B'],
-  neutral: ['#6F697F', '#585268'],
+  dramatic: ['#7032F5', '#D41E55'],
+  funny: ['#B34800', '#D41E55'],
+  hype: ['#D51573', '#7032F5'],
+  sassy: ['#C91F88', '#C13C1E'],
+  chill: ['#07747F', '#3550F0'],
+  sweet: ['#087754', '#0A7292'],
+  brand: ['#D41E55', '#7032F5'],
+  danger: ['#D12B1F', '#C0271B'],
+  neutral: ['#696479', '#585268'],
 };
