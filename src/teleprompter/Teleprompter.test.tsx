@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getAnimatedStyle, makeMutable } from 'react-native-reanimated';
 import { createCue, removeDirectionMarks } from '../../test/fixtures/cues';
 import { advanceTime } from '../../test/launch-app';
+import { DirectionView } from '../direction/DirectionView';
 import { i18n } from '../i18n/i18n';
 import { Teleprompter } from './Teleprompter';
 
@@ -16,18 +17,20 @@ const HIDDEN = {
 };
 
 /** Mounts the teleprompter 350 wide, in a font whose every word is 60 wide. */
-async function mountTeleprompter(transcript) {
+async function mountTeleprompter(transcript, direction = 'ltr') {
   const positionMs = makeMutable(0);
   const onCommit = jest.fn();
   render(
     <I18nextProvider i18n={i18n}>
       <Profiler id="teleprompter" onRender={onCommit}>
-        <Teleprompter
-          transcript={transcript}
-          waveformPeaks={[0.5, 1]}
-          durationMs={6000}
-          positionMs={positionMs}
-        />
+        <DirectionView direction={direction}>
+          <Teleprompter
+            transcript={transcript}
+            waveformPeaks={[0.5, 1]}
+            durationMs={6000}
+            positionMs={positionMs}
+          />
+        </DirectionView>
       </Profiler>
     </I18nextProvider>,
   );
@@ -89,6 +92,15 @@ it('puts the first word of an Arabic cue on the right in the English interface',
     word => getStyle(getFilledWord(word)).transform[0].translateX,
   );
   expect(firstX).toBeGreaterThan(secondX);
+});
+
+it('fills an English cue from the left in the Arabic interface', async () => {
+  const { moveTo } = await mountTeleprompter(
+    [createCue('Pizza', 1000, 2000)],
+    'rtl',
+  );
+  await moveTo(1750);
+  expect(getClipOffset('Pizza')).toBeCloseTo(-19);
 });
 
 it('dims the previous line when the next one arrives', async () => {

@@ -4,7 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,26 +17,34 @@ import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { selectLanguage, settingsChanged } from '../../settings/settings-slice';
 import { PurposeRow } from './components/PurposeRow';
 
+const COMPACT_WINDOW_HEIGHT = 700;
+
 export function OnboardingScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const language = useSelector(selectLanguage);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const headlineVariant = isCompact ? 'title' : 'hero';
   return (
     <Screen>
       <ScrollView contentContainerClassName="grow justify-center px-5 py-6">
-        <Logo size={88} />
-        <View role="heading" accessible className="mt-7">
-          <Text variant="hero" maxFontSizeMultiplier={1.3}>
+        <Logo size={isCompact ? 56 : 88} />
+        <View role="heading" accessible className={isCompact ? 'mt-4' : 'mt-7'}>
+          <Text variant={headlineVariant} maxFontSizeMultiplier={1.3}>
             {t('onboarding.headlineStart')}
           </Text>
-          <Text variant="hero" color="primary-text" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant={headlineVariant}
+            color="primary-text"
+            maxFontSizeMultiplier={1.3}
+          >
             {t('onboarding.headlineEnd')}
           </Text>
         </View>
         <Text color="muted" className="mt-3">
           {t('onboarding.message')}
         </Text>
-        <Card className="mt-8">
+        <Card className={isCompact ? 'mt-5' : 'mt-8'}>
           <PurposeRow
             icon={Camera}
             gradient="sassy"
