@@ -186,6 +186,8 @@ export const de: Translation<'one' | 'other'> = {
     mood: 'Vibe',
     allMoods: 'Alle',
     showAll: 'Alle Sounds zeigen',
+    soundCount_one: '{{count}} Sound',
+    soundCount_other: '{{count}} Sounds',
     noMatchTitle: 'Keine passenden Sounds',
     noMatchMessage:
       'Prüf die Schreibweise oder such nach einem Wort aus dem Sound.',

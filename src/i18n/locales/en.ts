@@ -176,6 +176,8 @@ export const en = {
     mood: 'Mood',
     allMoods: 'All',
     showAll: 'Show all sounds',
+    soundCount_one: '{{count}} sound',
+    soundCount_other: '{{count}} sounds',
     noMatchTitle: 'No sounds match',
     noMatchMessage:
       'Check the spelling, or try a word that’s said in the sound.',

@@ -180,6 +180,9 @@ export const es: Translation<'one' | 'many' | 'other'> = {
     mood: 'Mood',
     allMoods: 'Todos',
     showAll: 'Ver todos los sonidos',
+    soundCount_one: '{{count}} sonido',
+    soundCount_many: '{{count}} sonidos',
+    soundCount_other: '{{count}} sonidos',
     noMatchTitle: 'No hay resultados',
     noMatchMessage:
       'Revisa cómo lo escribiste o prueba una palabra que se diga en el sonido.',

@@ -181,6 +181,9 @@ export const fr: Translation<'one' | 'many' | 'other'> = {
     mood: 'Mood',
     allMoods: 'Tous',
     showAll: 'Voir tous les sons',
+    soundCount_one: '{{count}} son',
+    soundCount_many: '{{count}} sons',
+    soundCount_other: '{{count}} sons',
     noMatchTitle: 'Aucun son trouvé',
     noMatchMessage:
       'Vérifie l’orthographe ou essaie un mot prononcé dans le son.',

@@ -176,6 +176,8 @@ export const hi: Translation<'one' | 'other'> = {
     mood: 'मूड',
     allMoods: 'सभी',
     showAll: 'सभी साउंड दिखाएँ',
+    soundCount_one: '{{count}} साउंड',
+    soundCount_other: '{{count}} साउंड',
     noMatchTitle: 'कोई साउंड नहीं मिला',
     noMatchMessage: 'स्पेलिंग जाँचें या साउंड में बोला गया कोई शब्द खोजें।',
     noFilterMatchMessage: 'दूसरा शब्द या मूड आज़माएँ, या सारे साउंड देखें।',

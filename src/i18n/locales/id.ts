@@ -172,6 +172,7 @@ export const id: Translation<'other'> = {
     mood: 'Mood',
     allMoods: 'Semua',
     showAll: 'Lihat semua sound',
+    soundCount_other: '{{count}} sound',
     noMatchTitle: 'Tidak ada yang cocok',
     noMatchMessage: 'Cek ejaannya, atau coba kata yang diucapkan di sound itu.',
     noFilterMatchMessage: 'Coba kata atau mood lain, atau jelajahi semuanya.',

@@ -175,6 +175,7 @@ export const ja: Translation<'other'> = {
     mood: '気分',
     allMoods: 'すべて',
     showAll: 'すべて表示',
+    soundCount_other: '{{count}}件のサウンド',
     noMatchTitle: '見つかりませんでした',
     noMatchMessage: '入力を確認するか、セリフの中の言葉で探してみよう。',
     noFilterMatchMessage:

@@ -175,6 +175,7 @@ export const ko: Translation<'other'> = {
     mood: '무드',
     allMoods: '전체',
     showAll: '모든 사운드 보기',
+    soundCount_other: '사운드 {{count}}개',
     noMatchTitle: '맞는 사운드가 없어요',
     noMatchMessage: '철자를 확인하거나 사운드에 나오는 단어로 찾아보세요.',
     noFilterMatchMessage: '다른 단어나 무드로 찾거나 전체를 둘러보세요.',

@@ -175,6 +175,8 @@ export const tr: Translation<'one' | 'other'> = {
     mood: 'Mod',
     allMoods: 'Tümü',
     showAll: 'Tüm sesleri göster',
+    soundCount_one: '{{count}} ses',
+    soundCount_other: '{{count}} ses',
     noMatchTitle: 'Eşleşen ses yok',
     noMatchMessage: 'Yazımı kontrol et ya da seste geçen bir kelimeyi dene.',
     noFilterMatchMessage:
