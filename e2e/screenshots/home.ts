@@ -1,4 +1,4 @@
-import { expect, test } from '../support/test';
+import { expect, test, TRANSIENT } from '../support/test';
 
 const RECENT_SOUND_IDS = [
   'just-one-bite',
@@ -21,6 +21,7 @@ test('home', async ({ app, page, saveScreenshot }) => {
   await app.launch();
   await app.pressButton('Play The Last Slice');
   await page.waitForTimeout(2500);
+  await app.pressButton('Pause The Last Slice');
   await saveScreenshot('home');
 
   await app.setSwitch('offline', '1');
@@ -34,7 +35,7 @@ test('first launch offline', async ({ app, saveScreenshot }) => {
   await saveScreenshot('home-unreachable');
 });
 
-test('catalog loading', async ({ app, page, saveScreenshot }) => {
+test('catalog loading', TRANSIENT, async ({ app, page, saveScreenshot }) => {
   await page.route('**/manifest', () => {});
   await app.launchToHome();
   await expect(page.getByRole('progressbar')).toBeVisible();

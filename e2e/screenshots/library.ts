@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Manifest } from '../../src/api/types';
 import type { AppDriver } from '../support/app-driver';
-import { expect, test } from '../support/test';
+import { expect, test, TRANSIENT } from '../support/test';
 
 async function launchToLibrary(app: AppDriver, page: Page) {
   await app.launchToHome();
@@ -29,11 +29,6 @@ test('library', async ({ app, page, saveScreenshot }) => {
   const hearts = page.getByRole('button', { name: /favorites$/ });
   await hearts.nth(0).click();
   await hearts.nth(3).click();
-  await page
-    .getByRole('button', { name: /^Play / })
-    .nth(1)
-    .click();
-  await page.waitForTimeout(800);
   await saveScreenshot('library');
 
   await search(page, 'you');
@@ -56,6 +51,7 @@ test('sound detail', async ({ app, page, saveScreenshot }) => {
   await openSound(app, page, 'The Last Slice');
   await app.pressButton('Play The Last Slice');
   await page.waitForTimeout(3500);
+  await app.pressButton('Pause The Last Slice');
   await saveScreenshot('sound-detail');
 
   await app.pressButton('Back');
@@ -64,7 +60,8 @@ test('sound detail', async ({ app, page, saveScreenshot }) => {
   const slider = page.getByRole('slider');
   const { width } = (await slider.boundingBox())!;
   await slider.click({ position: { x: width * 0.7, y: 20 } });
-  await page.waitForTimeout(1500);
+  await page.waitForTimeout(1000);
+  await app.pressButton('Pause Five Minutes Away');
   await saveScreenshot('sound-detail-seek');
 
   await app.pressButton('Back');
@@ -82,3 +79,14 @@ test('sound detail', async ({ app, page, saveScreenshot }) => {
   await expect(app.getButton('Browse sounds')).toBeVisible();
   await saveScreenshot('sound-detail-missing');
 });
+
+test(
+  'library: a playing row',
+  TRANSIENT,
+  async ({ app, page, saveScreenshot }) => {
+    await launchToLibrary(app, page);
+    await search(page, 'Kitchen');
+    await app.pressButton('Play Kitchen Disco');
+    await saveScreenshot('library-playing');
+  },
+);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { SwitchValues } from '../../dev/switches';
 import type { AppDriver } from '../support/app-driver';
-import { expect, test } from '../support/test';
+import { expect, test, TRANSIENT } from '../support/test';
 
 async function launchToPaywall(
   app: AppDriver,
@@ -51,26 +51,31 @@ test('paywall while purchasing', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('paywall-purchasing');
 });
 
-test('paywall with nothing to restore', async ({
-  app,
-  page,
-  saveScreenshot,
-}) => {
-  await launchToPaywall(app, page);
-  await app.pressButton('Restore');
-  await expect(page.getByText('no subscription to restore')).toBeInViewport({
-    ratio: 1,
-  });
-  await saveScreenshot('paywall-nothing-to-restore');
-});
+test(
+  'paywall with nothing to restore',
+  TRANSIENT,
+  async ({ app, page, saveScreenshot }) => {
+    await launchToPaywall(app, page);
+    await app.pressButton('Restore');
+    await expect(page.getByText('no subscription to restore')).toBeInViewport({
+      ratio: 1,
+    });
+    await saveScreenshot('paywall-nothing-to-restore');
+  },
+);
 
 test('paywall without the store', async ({ app, page, saveScreenshot }) => {
   await launchToPaywall(app, page, { store: 'unavailable' });
   await expect(app.getButton('Retry')).toBeVisible();
   await saveScreenshot('paywall-unavailable');
-
-  await app.setSwitch('store', 'unresponsive');
-  await app.pressButton('Retry');
-  await expect(page.getByText('Getting prices')).toBeVisible();
-  await saveScreenshot('paywall-loading');
 });
+
+test(
+  'paywall while prices load',
+  TRANSIENT,
+  async ({ app, page, saveScreenshot }) => {
+    await launchToPaywall(app, page, { store: 'unresponsive' });
+    await expect(page.getByText('Getting prices')).toBeVisible();
+    await saveScreenshot('paywall-loading');
+  },
+);
