@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   createLibraryServices,
   getRowLabels,
@@ -49,6 +50,16 @@ describe('search', () => {
     await searchLibrary('mange');
     expect(screen.getByText('Qui a mangé mon croissant ?')).toBeOnTheScreen();
     expect(screen.getByText('mangé')).toBeOnTheScreen();
+  });
+
+  it('announces the number of matches once typing pauses', async () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+    await launchToLibrary();
+    announce.mockClear();
+    await searchLibrary('p');
+    await searchLibrary('pizza');
+    await advanceTime(800);
+    expect(announce.mock.calls).toEqual([['1 sound']]);
   });
 
   it('says when no sound matches', async () => {

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/use-announcement';
 import {
   deletionAbandoned,
   deletionRequested,
@@ -23,12 +24,18 @@ export function DeletionScreen({
 }: DeletionScreenProps): React.JSX.Element {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const title = t(
+    hasFailed
+      ? 'settings.deletion.failedTitle'
+      : 'settings.deletion.inProgress',
+  );
+  useAnnouncement(title);
   if (!hasFailed) {
     return (
       <View className="flex-1 items-center justify-center gap-5 px-6">
         <Spinner size="large" color="primary-text" />
-        <Text role="alert" variant="heading" className="text-center">
-          {t('settings.deletion.inProgress')}
+        <Text role="heading" variant="heading" className="text-center">
+          {title}
         </Text>
       </View>
     );
@@ -38,7 +45,7 @@ export function DeletionScreen({
       <EmptyState
         icon={TriangleAlert}
         gradient="funny"
-        title={t('settings.deletion.failedTitle')}
+        title={title}
         message={t('settings.deletion.failedMessage')}
       />
       <View className="gap-2">

@@ -10,6 +10,7 @@ import {
   useFilteredSounds,
   type LibraryFilter,
 } from '../hooks/use-filtered-sounds';
+import { useMatchCountAnnouncement } from '../hooks/use-match-count-announcement';
 import { LibraryEmptyState } from './LibraryEmptyState';
 
 /** In screen heights. */
@@ -25,6 +26,7 @@ export function SoundList({
   onClearFilter,
 }: SoundListProps): React.JSX.Element {
   const { matches, appliedFilter } = useFilteredSounds(filter);
+  useMatchCountAnnouncement(appliedFilter, matches.length);
   const preview = useSoundPreview(({ id }) =>
     matches.some(({ sound }) => sound.id === id),
   );

@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import React, { useEffect } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { Banner } from '../../../components/Banner';
+import { useAnnouncement } from '../../../components/use-announcement';
 
 const ICONS = {
   pending: { icon: Hourglass, iconColor: 'pro' },
@@ -19,9 +19,6 @@ export function PurchaseNotice({
 }: PurchaseNoticeProps): React.JSX.Element {
   const { t } = useTranslation();
   const message = t(`paywall.${status}`);
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(message),
-    [message],
-  );
+  useAnnouncement(message);
   return <Banner {...ICONS[status]} message={message} />;
 }

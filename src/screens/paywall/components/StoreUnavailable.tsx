@@ -8,10 +8,13 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/use-announcement';
 
 export function StoreUnavailable(): React.JSX.Element {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const title = t('paywall.unavailable.title');
+  useAnnouncement(title);
   return (
     <>
       <Card
@@ -21,7 +24,7 @@ export function StoreUnavailable(): React.JSX.Element {
       >
         <Icon icon={CloudOff} size={28} color="muted" />
         <Text variant="strong" className="mt-1 text-center">
-          {t('paywall.unavailable.title')}
+          {title}
         </Text>
         <Text variant="detail" color="muted" className="text-center">
           {t('paywall.unavailable.message')}

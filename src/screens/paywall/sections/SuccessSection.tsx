@@ -1,11 +1,12 @@
 import Crown from 'lucide-react-native/icons/crown';
-import React, { useEffect } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/use-announcement';
 import { BenefitList } from '../components/BenefitList';
 import { useIsCompact } from '../hooks/use-paywall-layout';
 
@@ -19,7 +20,7 @@ export function SuccessSection({
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const title = t('paywall.success.title');
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <>
