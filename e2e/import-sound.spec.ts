@@ -1,6 +1,6 @@
 import { generateWav } from './support/generate-wav';
 import { ImportDriver } from './support/import-driver';
-import { convertWav, hasFfmpeg } from './support/run-ffmpeg';
+import { convertWav } from './support/run-ffmpeg';
 import { expect, test } from './support/test';
 
 const VIDEO_INPUT = '-f lavfi -i color=size=64x64:rate=1';
@@ -25,6 +25,26 @@ test('acceptance check 10: the window at 45–75 s of a 2-minute file saves thos
   );
 });
 
+for (const language of ['en', 'ar'] as const) {
+  test(`dragging the fine-tune waveform a tenth to the left starts 3 s later (${language})`, async ({
+    app,
+    page,
+  }) => {
+    const importer = new ImportDriver(page, app);
+    await importer.launchToImport();
+    await importer.chooseFile('Tones.wav', generateWav(120));
+    await page.getByRole('slider').waitFor();
+    await app.setSwitch('language', language);
+
+    await importer.dragDetail(-0.1);
+
+    const startMs = Number(
+      await page.getByRole('slider').getAttribute('aria-valuenow'),
+    );
+    expect(Math.abs(startMs - 3000)).toBeLessThanOrEqual(500);
+  });
+}
+
 test('refuses a text file named .mp3', async ({ app, page }) => {
   const importer = new ImportDriver(page, app);
   await importer.launchToImport();
@@ -35,8 +55,6 @@ test('refuses a text file named .mp3', async ({ app, page }) => {
 });
 
 test.describe('encoded files', () => {
-  test.skip(!hasFfmpeg, 'These tests encode their input with ffmpeg.');
-
   const FORMATS = [
     [
       'cover-art.mp3',

@@ -20,3 +20,11 @@ export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
+
+export const LINE = 'I meant to do that.';
+
+export async function openWithLine(usedCount = 0) {
+  const services = await openVoiceScreen('AI line', usedCount);
+  await typeText('Your line', LINE);
+  return services;
+}

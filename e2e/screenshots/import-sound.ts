@@ -25,6 +25,7 @@ test('import', async ({ app, page, saveScreenshot }) => {
   await page.waitForFunction(
     () => (document.querySelector('audio')?.currentTime ?? 0) > 2,
   );
+  await app.pressButton('Pause Beach day');
   await saveScreenshot('import');
 
   await app.pressButton('Back');

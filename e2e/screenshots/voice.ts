@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { AppDriver } from '../support/app-driver';
-import { expect, test } from '../support/test';
+import { expect, test, TRANSIENT } from '../support/test';
 
 const LINE = 'You call it a nap. I call it phase one of my plan.';
 const TURNS = [
@@ -15,13 +15,14 @@ async function openEditor(app: AppDriver, page: Page, tileName: string) {
   await app.pressButton(tileName);
 }
 
-async function waitForPreview(app: AppDriver, page: Page) {
+async function pausePreview(app: AppDriver, page: Page) {
   await expect(app.getButton('Pause')).toBeVisible();
   await page.waitForFunction(() =>
     [...document.querySelectorAll('audio')].some(
       audio => audio.currentTime > 1.4,
     ),
   );
+  await app.pressButton('Pause');
 }
 
 test('voice studio', async ({ app, page, saveScreenshot }) => {
@@ -30,12 +31,12 @@ test('voice studio', async ({ app, page, saveScreenshot }) => {
 
   await app.pressButton('Ideas');
   await expect(app.getButton('Three more')).toBeEnabled();
-  await page.waitForTimeout(800);
+  await app.getButton('Three more').hover();
   await saveScreenshot('voice-studio-ideas');
-  await page.keyboard.press('Escape');
-
-  await page.getByLabel('Your line').fill(LINE.repeat(5));
+  await page.getByRole('dialog').getByRole('button').first().click();
   await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.getByLabel('Your line').fill(`${LINE} `.repeat(5));
   await saveScreenshot('voice-studio-too-long');
 
   await page.getByLabel('Your line').fill(LINE);
@@ -49,22 +50,32 @@ test('voice studio', async ({ app, page, saveScreenshot }) => {
   await app.setSwitch('offline', '0');
 
   await app.pressButton('Generate');
-  await waitForPreview(app, page);
+  await pausePreview(app, page);
   await saveScreenshot('voice-studio-preview');
 
   await app.pressButton('Back');
-  await expect(app.getButton('Keep sound')).toBeInViewport();
-  await page.waitForTimeout(800);
+  await app.getButton('Keep sound').hover();
   await saveScreenshot('voice-studio-keep');
 });
 
-test('voice studio failures', async ({ app, page, saveScreenshot }) => {
+async function generateWithoutResponse(app: AppDriver, page: Page) {
   await page.route('**/voice/line', () => {});
   await openEditor(app, page, 'AI line');
   await page.getByLabel('Your line').fill(LINE);
   await app.pressButton('Generate');
-  await saveScreenshot('voice-studio-generating');
+}
 
+test(
+  'voice studio generating',
+  TRANSIENT,
+  async ({ app, page, saveScreenshot }) => {
+    await generateWithoutResponse(app, page);
+    await saveScreenshot('voice-studio-generating');
+  },
+);
+
+test('voice studio failure', async ({ app, page, saveScreenshot }) => {
+  await generateWithoutResponse(app, page);
   await expect(app.getButton('Try again')).toBeVisible();
   await saveScreenshot('voice-studio-failed');
 });
@@ -83,6 +94,9 @@ test('dialogue', async ({ app, page, saveScreenshot }) => {
   await openEditor(app, page, 'Dialogue');
   await saveScreenshot('dialogue-empty');
 
+  await app.pressButton('Generate');
+  await saveScreenshot('dialogue-blank');
+
   await app.pressButton('Add a turn');
   for (const [index, text] of TURNS.entries()) {
     await page.getByRole('textbox').nth(index).fill(text);
@@ -90,11 +104,21 @@ test('dialogue', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('dialogue');
 
   await app.pressButton('Speaker B: Bestie');
-  await page.waitForTimeout(800);
+  await page.getByRole('radio', { name: 'Diva' }).hover();
   await saveScreenshot('dialogue-voice');
   await app.selectOption('Diva');
 
+  await app.pressButton('Mood of turn 3: Neutral');
+  await page.getByRole('radio', { name: 'Angry' }).hover();
+  await saveScreenshot('dialogue-mood');
+  await app.selectOption('Angry');
+
+  await app.pressButton('Remove turn 3');
+  await app.getButton('Delete').hover();
+  await saveScreenshot('dialogue-remove');
+  await app.pressButton('Cancel');
+
   await app.pressButton('Generate');
-  await waitForPreview(app, page);
+  await pausePreview(app, page);
   await saveScreenshot('dialogue-preview');
 });

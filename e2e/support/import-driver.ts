@@ -41,6 +41,18 @@ export class ImportDriver {
     await this.page.mouse.up();
   }
 
+  /** Drags the fine-tune waveform by `fraction` of its width; a positive one is to the right. */
+  async dragDetail(fraction: number): Promise<void> {
+    const waveform = this.page.getByTestId('window-detail');
+    await waveform.hover();
+    const { x, y, width, height } = (await waveform.boundingBox())!;
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width * (0.5 + fraction), y + height / 2, {
+      steps: 30,
+    });
+    await this.page.mouse.up();
+  }
+
   async saveSound(): Promise<void> {
     await this.app.pressButton('Save to My sounds');
     await this.page

@@ -1,33 +1,22 @@
-import { execFileSync, spawnSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-export const hasFfmpeg = spawnSync('ffmpeg', ['-version']).status === 0;
-
-/** Converts `wav`, which is input 0, to the format of `outputName`. */
+/**
+ * Converts `wav`, which is input 0, to the format of `outputName`. It runs the server's
+ * WebAssembly build of FFmpeg, so the tests need no system package.
+ */
 export function convertWav(
   wav: Buffer,
   outputName: string,
   ffmpegOptions: string,
 ): Buffer {
-  const directory = mkdtempSync(path.join(tmpdir(), 'lipcue-media-'));
-  try {
-    writeFileSync(path.join(directory, 'input.wav'), wav);
-    execFileSync(
-      'ffmpeg',
-      [
-        '-v',
-        'error',
-        '-i',
-        'input.wav',
-        ...ffmpegOptions.split(' '),
-        outputName,
-      ],
-      { cwd: directory },
-    );
-    return readFileSync(path.join(directory, outputName));
-  } finally {
-    rmSync(directory, { recursive: true });
-  }
+  const extension = path.extname(outputName).slice(1);
+  const format = extension === 'm4a' ? 'ipod' : extension;
+  return execFileSync(
+    process.execPath,
+    `--import tsx dev/convert-media.ts ${ffmpegOptions} -f ${format}`.split(
+      ' ',
+    ),
+    { cwd: 'server', input: wav, maxBuffer: Infinity },
+  );
 }

@@ -19,6 +19,7 @@ interface TextFieldProps extends TextInputProps {
   label: string;
   /** Makes the enclosing `Sheet` follow the keyboard. */
   isInSheet?: boolean;
+  ref?: React.Ref<TextInput>;
 }
 
 /** A themed input without a frame; its parent draws the card around it. */
@@ -31,7 +32,9 @@ export function TextField({
   const palette = usePalette();
   // Unlike Text, an input does not swap `left` and `right` with the layout.
   const textAlign = useIsRightToLeft() ? 'right' : 'left';
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  const Input = (
+    isInSheet ? BottomSheetTextInput : TextInput
+  ) as typeof TextInput;
   return (
     <Input
       aria-label={label}

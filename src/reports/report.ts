@@ -35,7 +35,3 @@ export interface ReportDraft {
 export function getTargetKey(type: ReportTarget['type'], id: string): string {
   return `${type}/${id}`;
 }
-
-export function getNoteLength(note: string): number {
-  return [...note].length;
-}

@@ -14,6 +14,7 @@ import {
 } from '../lifecycle/lifecycle-slice';
 import { reminderRequested } from '../reminder/reminder-slice';
 import { settingsChanged } from '../settings/settings-slice';
+import { generationRequested } from '../voice/generation-slice';
 
 type App = Awaited<ReturnType<typeof launchDubStore>>;
 
@@ -113,6 +114,27 @@ describe('writes nothing back', () => {
     const app = await launchDubStore();
     app.recordTake();
     await jest.advanceTimersByTimeAsync(ageMs);
+
+    await deleteAllData(app);
+
+    expect(listStoredData(app.services)).toEqual(EMPTY_DEVICE);
+  });
+
+  it('from a line that is being generated', async () => {
+    const app = await launchDubStore();
+    const { routes } = app.services.network;
+    const generateLine = jest.fn(routes['POST /voice/line']);
+    routes['POST /voice/line'] = generateLine;
+    delayNextCall(generateLine, 2000);
+    app.dispatch(
+      generationRequested({
+        kind: 'ai_line',
+        turns: [{ id: 'first', text: 'Phase one.', moodId: 'neutral' }],
+        voices: { A: 'villain', B: 'villain' },
+      }),
+    );
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(generateLine).toHaveBeenCalledTimes(1);
 
     await deleteAllData(app);
 

@@ -1,4 +1,3 @@
-import { v4 as createUuid } from 'uuid';
 import type { Services } from '../services/services';
 import { defineCollection } from '../storage/stored-collection';
 import {
@@ -52,12 +51,10 @@ export async function createUserSound(
   { files, storage }: StorageServices,
   { temporaryPath, ...details }: UserSoundDraft,
 ): Promise<UserSound> {
-  const id = createUuid();
   const sound: UserSound = {
     ...details,
-    id,
     name: normalizeName(details.name),
-    localPath: getAudioPath(id),
+    localPath: getAudioPath(details.id),
     createdAt: new Date().toISOString(),
   };
   try {

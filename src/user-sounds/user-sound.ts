@@ -1,6 +1,8 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import * as v from 'valibot';
 import { transcriptSchema, type DubbableSound } from '../sounds/dubbable-sound';
 
+/** In UTF-16 code units, as a text field's `maxLength` counts. */
 export const MAX_NAME_LENGTH = 60;
 
 export const userSoundSchema = v.object({
@@ -23,20 +25,25 @@ export type UserSound = v.InferOutput<typeof userSoundSchema>;
 
 /** A sound that is not stored yet. */
 export interface UserSoundDraft
-  extends Omit<UserSound, 'id' | 'localPath' | 'createdAt'> {
+  extends Omit<UserSound, 'localPath' | 'createdAt'> {
   /** An M4A file. Saving copies it, so the caller still owns it afterwards. */
   temporaryPath: string;
 }
 
-/** Returns `text` as one trimmed line of at most `MAX_NAME_LENGTH` code points. */
+/** Returns `text` as one trimmed line within `MAX_NAME_LENGTH`, cut between graphemes. */
 export function normalizeName(text: string): string {
-  const codePoints = [...text.replace(/\s+/g, ' ').trim()];
-  return codePoints.length > MAX_NAME_LENGTH
-    ? `${codePoints
-        .slice(0, MAX_NAME_LENGTH - 1)
-        .join('')
-        .trimEnd()}…`
-    : codePoints.join('');
+  const name = text.replace(/\s+/g, ' ').trim();
+  if (name.length <= MAX_NAME_LENGTH) {
+    return name;
+  }
+  let prefix = '';
+  for (const grapheme of splitGraphemes(name)) {
+    if (prefix.length + grapheme.length >= MAX_NAME_LENGTH) {
+      break;
+    }
+    prefix += grapheme;
+  }
+  return `${prefix.trimEnd()}…`;
 }
 
 export function isAiSound(sound: UserSound): boolean {

@@ -41,8 +41,8 @@ function* storeSound(
   const texts = script.turns.map(({ text }) => text.trim());
   return {
     status: 'generated',
-    id: createUuid(),
     draft: {
+      id: createUuid(),
       kind: script.kind,
       name: normalizeName(texts[0]),
       sourceText: texts.join('\n'),

@@ -11,7 +11,7 @@ import {
 export type GenerationState =
   | { status: 'idle' | 'generating' | 'failed' | 'rate_limited' | 'not_stored' }
   | { status: 'nothing_to_say'; turnIndex: number }
-  | { status: 'generated'; id: string; draft: UserSoundDraft };
+  | { status: 'generated'; draft: UserSoundDraft };
 
 const IDLE_STATE = { status: 'idle' } as GenerationState;
 

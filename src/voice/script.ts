@@ -1,4 +1,5 @@
 import type { Speaker, VoiceId, VoiceMoodId } from '../api/types';
+import { countCodePoints } from '../i18n/count-code-points';
 
 /** Text lengths are in code points, as the server counts them. */
 export const MAX_TURN_LENGTH = 200;
@@ -26,7 +27,7 @@ export function getSpeaker(turnIndex: number): Speaker {
 }
 
 export function getTurnLength({ text }: Turn): number {
-  return [...text.trim()].length;
+  return countCodePoints(text.trim());
 }
 
 export function getScriptLength({ turns }: Script): number {

@@ -40,9 +40,6 @@ export function useGenerationNotice(
   const cost = script.turns.length;
   const excessLength = getScriptLength(script) - MAX_SCRIPT_LENGTH;
 
-  if (status === 'generating') {
-    return null;
-  }
   if (!isOnline) {
     return { icon: WifiOff, message: t('voice.offline'), canRetry: false };
   }

@@ -1,5 +1,5 @@
 import { StackActions, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { showToast } from '../toast/show-toast';
@@ -26,8 +26,14 @@ export function useSaveGeneratedSound(
   const { saveSound } = useUserSoundActions();
   const [pendingDestination, setPendingDestination] =
     useState<Destination | null>(null);
+  // A second tap can arrive before the disabled buttons are committed.
+  const isSavingRef = useRef(false);
 
   async function saveAndOpen(destination: Destination): Promise<void> {
+    if (isSavingRef.current) {
+      return;
+    }
+    isSavingRef.current = true;
     setPendingDestination(destination);
     try {
       const { id } = await saveSound(draft);
@@ -41,6 +47,7 @@ export function useSaveGeneratedSound(
         exit(StackActions.popTo('Tabs', { screen: 'MySounds' }));
       }
     } catch {
+      isSavingRef.current = false;
       setPendingDestination(null);
       showToast('error', t('common.saveFailed'));
     }

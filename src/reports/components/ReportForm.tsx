@@ -8,8 +8,8 @@ import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { countCodePoints } from '../../i18n/count-code-points';
 import {
-  getNoteLength,
   MAX_NOTE_LENGTH,
   REPORT_REASONS,
   type ReportDraft,
@@ -36,7 +36,7 @@ export function ReportForm({ target }: ReportFormProps): React.JSX.Element {
     (state: ReportsRootState) => selectDraft(state, target) ?? EMPTY_DRAFT,
   );
   const { reason, note } = draft;
-  const noteLength = getNoteLength(note);
+  const noteLength = countCodePoints(note);
   const isNoteTooLong = noteLength > MAX_NOTE_LENGTH;
 
   function changeDraft(changes: Partial<ReportDraft>): void {

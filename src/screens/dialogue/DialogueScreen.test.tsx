@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { press } from '../../../test/launch-app';
 import { openVoiceScreen, typeText } from '../../../test/open-voice-screen';
 
@@ -71,6 +72,7 @@ it('keeps at least two turns', async () => {
   await writeTurns(['One', 'Two', 'Three']);
 
   await press('Remove turn 1');
+  await press('Delete');
 
   expect(screen.getByLabelText('Turn 1, speaker A')).toHaveDisplayValue('Two');
   expect(screen.queryByRole('button', { name: /Remove turn/ })).toBeNull();
@@ -85,4 +87,35 @@ it('names the speakers on the teleprompter', async () => {
   expect(
     screen.getByLabelText('Speaker A: Order! Speaker B: Objection!'),
   ).toBeVisible();
+});
+
+it('keeps a turn with text until its removal is confirmed', async () => {
+  await openVoiceScreen('Dialogue');
+  await writeTurns(['One', 'Two', 'Three']);
+
+  await press('Remove turn 3');
+  await press('Cancel');
+
+  expect(screen.getByDisplayValue('Three')).toBeVisible();
+});
+
+it('removes a blank turn without a question', async () => {
+  await openVoiceScreen('Dialogue');
+  await press('Add a turn');
+
+  await press('Remove turn 3');
+
+  expect(screen.queryByLabelText('Turn 3, speaker A')).toBeNull();
+});
+
+it('focuses the blank turn that prevents generating', async () => {
+  await openVoiceScreen('Dialogue');
+  await writeTurns(['One', '', 'Three']);
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+
+  await press('Generate');
+
+  expect(focus.mock.contexts).toMatchObject([
+    { props: { 'aria-label': 'Turn 2, speaker B' } },
+  ]);
 });

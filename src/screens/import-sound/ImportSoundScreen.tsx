@@ -1,12 +1,13 @@
 import { CommonActions } from '@react-navigation/native';
-import React, { useEffect, useState } from 'react';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Banner } from '../../components/Banner';
 import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAnnouncement } from '../../components/use-announcement';
 import { useExitGuard } from '../../navigation/use-exit-guard';
 import { getDefaultName } from '../../user-sounds/import-source';
 import { normalizeName } from '../../user-sounds/user-sound';
@@ -28,12 +29,7 @@ export function ImportSoundScreen(): React.JSX.Element {
   );
   const isLoading = progress !== null;
   const errorTitle = errorCode && t(`importSound.errors.${errorCode}.title`);
-
-  useEffect(() => {
-    if (errorTitle) {
-      AccessibilityInfo.announceForAccessibility(errorTitle);
-    }
-  }, [errorTitle]);
+  useAnnouncement(errorTitle);
 
   return (
     <Screen>

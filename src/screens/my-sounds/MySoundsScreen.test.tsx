@@ -37,6 +37,18 @@ it('shows the voice and mood of a line', async () => {
   expect(screen.getByText('Villain · Dramatic · 0:06')).toBeVisible();
 });
 
+it('shows the remaining lines after a purchase', async () => {
+  const { network } = await launchToMySounds([], { isPro: false });
+  network.voiceApi.usedCount = 18;
+
+  await press('AI line, Pro only');
+  await press('Continue');
+  await press('Let’s go');
+  await press('Back');
+
+  expect(screen.getByText('62 lines left')).toBeVisible();
+});
+
 it('plays only the sound that was pressed last', async () => {
   const { audio } = await launchToMySounds([LINE, IMPORT]);
 

@@ -1,32 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
-import type { FakeServices } from '../../../test/fakes/fake-services';
 import { advanceTime, press } from '../../../test/launch-app';
-import { openVoiceScreen, typeText } from '../../../test/open-voice-screen';
-
-const LINE = 'I meant to do that.';
-
-async function openWithLine(usedCount = 0) {
-  const services = await openVoiceScreen('AI line', usedCount);
-  await typeText('Your line', LINE);
-  return services;
-}
+import {
+  LINE,
+  openVoiceScreen,
+  openWithLine,
+  typeText,
+} from '../../../test/open-voice-screen';
 
 function getGenerateButton() {
   return screen.getByRole('button', { name: 'Generate' });
-}
-
-function listTemporaryFiles(services: FakeServices) {
-  return services.files.listDirectory('temporary');
-}
-
-/** The next line reaches the server and is charged, but its response is lost. */
-function loseNextResponse({ network }: FakeServices) {
-  const generate = network.routes['POST /voice/line'];
-  network.routes['POST /voice/line'] = async request => {
-    network.routes['POST /voice/line'] = generate;
-    await generate(request);
-    throw new TypeError('Network request failed');
-  };
 }
 
 it('acceptance check 8: with 80 lines used, Generate is blocked and the reset date is shown', async () => {
@@ -78,6 +60,18 @@ describe('the editor', () => {
     await openWithLine(18);
 
     expect(screen.getByText('Lines left this month: 62 of 80')).toBeVisible();
+  });
+
+  it('refreshes the remaining lines when Pro starts while it is open', async () => {
+    const { billing, network } = await openWithLine(18);
+    await act(async () => billing.setPro(false));
+    await advanceTime();
+    network.voiceApi.usedCount = 0;
+
+    await act(async () => billing.setPro(true));
+    await advanceTime();
+
+    expect(screen.getByText('Lines left this month: 80 of 80')).toBeVisible();
   });
 
   it('counts an emoji as one character', async () => {
@@ -137,104 +131,5 @@ describe('the editor', () => {
     await press('Generate');
 
     expect(screen.getByText(/They reset on February 3/)).toBeVisible();
-  });
-});
-
-describe('a failed generation', () => {
-  it('offers Try again with the text kept after 15 s without a response', async () => {
-    const { network } = await openWithLine();
-    network.routes['POST /voice/line'] = () => new Promise(() => {});
-
-    await press('Generate');
-    await advanceTime(15_000);
-
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
-    expect(screen.getByDisplayValue(LINE)).toBeVisible();
-  });
-
-  it('repeats the idempotency key on Try again', async () => {
-    const services = await openWithLine();
-    loseNextResponse(services);
-
-    await press('Generate');
-    await press('Try again');
-
-    const [first, second] = services.network.voiceApi.requests;
-    expect(second.idempotencyKey).toBe(first.idempotencyKey);
-  });
-
-  it('renews the idempotency key after an edit', async () => {
-    const services = await openWithLine();
-    loseNextResponse(services);
-
-    await press('Generate');
-    await press('Robot', 'radio');
-    await press('Generate');
-
-    const [first, second] = services.network.voiceApi.requests;
-    expect(second.idempotencyKey).not.toBe(first.idempotencyKey);
-  });
-
-  it('says so when the audio cannot be written', async () => {
-    const { files } = await openWithLine();
-    files.writeBase64File.mockRejectedValueOnce(new Error('ENOSPC'));
-
-    await press('Generate');
-
-    expect(screen.getByText(/no room for this sound/)).toBeVisible();
-  });
-});
-
-describe('a generated line', () => {
-  it('plays at once with its words on the teleprompter', async () => {
-    const { audio } = await openWithLine();
-
-    await press('Generate');
-
-    expect(screen.getByLabelText(LINE)).toBeVisible();
-    expect(audio.getPlayingPaths()).toHaveLength(1);
-  });
-
-  it('opens Camera with the saved sound', async () => {
-    await openWithLine();
-    await press('Generate');
-
-    await press('Save and dub');
-
-    expect(await screen.findByRole('button', { name: 'Record' })).toBeVisible();
-    expect(screen.getByLabelText(LINE)).toBeVisible();
-  });
-
-  it('is not dropped by Back without a question', async () => {
-    await openWithLine();
-    await press('Generate');
-
-    await press('Back');
-
-    expect(await screen.findByText('Keep this sound?')).toBeOnTheScreen();
-  });
-
-  it('leaves no file when it is discarded', async () => {
-    const services = await openWithLine();
-    await press('Generate');
-
-    await press('Back');
-    await press('Discard and edit');
-
-    expect(screen.getByDisplayValue(LINE)).toBeVisible();
-    expect(await listTemporaryFiles(services)).toEqual([]);
-  });
-
-  it('can be saved again after a failed save', async () => {
-    const { files } = await openWithLine();
-    await press('Generate');
-    files.copyFile.mockRejectedValueOnce(new Error('ENOSPC'));
-
-    await press('Save to My sounds');
-    await press('Save to My sounds');
-
-    expect(
-      await screen.findByRole('button', { name: `Dub ${LINE}` }),
-    ).toBeVisible();
   });
 });

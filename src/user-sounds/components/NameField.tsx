@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { useAnnouncement } from '../../components/use-announcement';
 import { MAX_NAME_LENGTH, normalizeName } from '../user-sound';
 
 interface NameFieldProps {
@@ -19,6 +20,8 @@ export function NameField({
   isInSheet = false,
 }: NameFieldProps): React.JSX.Element {
   const { t } = useTranslation();
+  const error = normalizeName(name) === '' ? t('mySounds.nameRequired') : null;
+  useAnnouncement(error);
   return (
     <>
       <View
@@ -38,14 +41,14 @@ export function NameField({
           isInSheet={isInSheet}
         />
       </View>
-      {normalizeName(name) === '' && (
+      {error !== null && (
         <Text
           role="alert"
           variant="detail"
           color="destructive"
           className="mt-2"
         >
-          {t('mySounds.nameRequired')}
+          {error}
         </Text>
       )}
     </>

@@ -8,6 +8,7 @@ import { useProGate } from '../../billing/use-pro-gate';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/use-announcement';
 import { generationRequested } from '../generation-slice';
 import { isScriptTooLong, type Script } from '../script';
 import { useGenerationNotice } from '../use-generation-notice';
@@ -15,18 +16,17 @@ import { useQuota } from '../use-quota';
 
 interface GenerateFooterProps {
   script: Script;
-  isGenerating: boolean;
 }
 
 export function GenerateFooter({
   script,
-  isGenerating,
 }: GenerateFooterProps): React.JSX.Element {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const runWithPro = useProGate();
   const quota = useQuota();
   const notice = useGenerationNotice(script, quota);
+  useAnnouncement(notice?.message);
 
   function describeCost(): string {
     const cost = script.turns.length;
@@ -49,19 +49,13 @@ export function GenerateFooter({
       {notice ? (
         <Banner icon={notice.icon} message={notice.message} />
       ) : (
-        <Text
-          aria-live="polite"
-          variant="detail"
-          color="muted"
-          className="text-center"
-        >
-          {isGenerating ? t('voice.generating') : describeCost()}
+        <Text variant="detail" color="muted" className="text-center">
+          {describeCost()}
         </Text>
       )}
       <Button
         label={t(notice?.canRetry ? 'voice.tryAgain' : 'voice.generate')}
         icon={notice?.canRetry ? RotateCcw : Sparkles}
-        isLoading={isGenerating}
         isDisabled={notice?.canRetry === false || isScriptTooLong(script)}
         onPress={requestGeneration}
       />

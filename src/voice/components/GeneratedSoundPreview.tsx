@@ -7,27 +7,23 @@ import { useDispatch } from 'react-redux';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { IconTile } from '../../components/IconTile';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import { useExitGuard } from '../../navigation/use-exit-guard';
 import { ReportSheet } from '../../reports/components/ReportSheet';
 import { useReportAction } from '../../reports/use-report-action';
 import type { UserSoundDraft } from '../../user-sounds/user-sound';
 import { generationDismissed } from '../generation-slice';
-import { getVoiceIds, type Script } from '../script';
+import type { Script } from '../script';
 import { useSaveGeneratedSound } from '../use-save-generated-sound';
-import { VOICE_COVERS } from '../voice-options';
 import { PreviewPlayer } from './PreviewPlayer';
+import { VoicePortraits } from './VoicePortraits';
 
 interface GeneratedSoundPreviewProps {
-  id: string;
   draft: UserSoundDraft;
   script: Script;
 }
 
 export function GeneratedSoundPreview({
-  id,
   draft,
   script,
 }: GeneratedSoundPreviewProps): React.JSX.Element {
@@ -42,12 +38,11 @@ export function GeneratedSoundPreview({
   const [isReportOpen, setIsReportOpen] = useState(false);
   const reportTarget = {
     type: 'sound',
-    id,
+    id: draft.id,
     transcript: draft.transcript,
   } as const;
   const { icon: reportIcon, label: reportLabel } =
     useReportAction(reportTarget);
-  const voiceIds = getVoiceIds(script);
 
   return (
     <>
@@ -62,14 +57,7 @@ export function GeneratedSoundPreview({
         }
       />
       <ScrollView contentContainerClassName="grow px-5 pt-4">
-        <View className="flex-row justify-center gap-6">
-          {voiceIds.map((voiceId, index) => (
-            <View key={index} className="items-center gap-2">
-              <IconTile {...VOICE_COVERS[voiceId]} size={88} isRound />
-              <Text variant="strong">{t(`voice.voices.${voiceId}`)}</Text>
-            </View>
-          ))}
-        </View>
+        <VoicePortraits script={script} />
         <PreviewPlayer draft={draft} />
       </ScrollView>
       <View className="gap-2 px-5 pt-4">

@@ -1,10 +1,14 @@
 import React, { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { FormScrollView } from '../../components/FormScrollView';
+import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { generationDismissed, selectGeneration } from '../generation-slice';
 import type { Script } from '../script';
 import { GeneratedSoundPreview } from './GeneratedSoundPreview';
-import { ScriptEditor } from './ScriptEditor';
+import { GenerateFooter } from './GenerateFooter';
+import { GenerationProgress } from './GenerationProgress';
 
 interface ScriptScreenProps {
   title: string;
@@ -29,23 +33,24 @@ export function ScriptScreen({
     [dispatch],
   );
 
-  return (
-    <Screen>
-      {generation.status === 'generated' ? (
-        <GeneratedSoundPreview
-          id={generation.id}
-          draft={generation.draft}
-          script={script}
-        />
-      ) : (
-        <ScriptEditor
-          title={title}
-          script={script}
-          isGenerating={generation.status === 'generating'}
-        >
-          {children}
-        </ScriptEditor>
-      )}
-    </Screen>
-  );
+  function renderContent(): React.JSX.Element {
+    switch (generation.status) {
+      case 'generating':
+        return <GenerationProgress title={title} script={script} />;
+      case 'generated':
+        return (
+          <GeneratedSoundPreview draft={generation.draft} script={script} />
+        );
+      default:
+        return (
+          <KeyboardAvoider>
+            <ScreenHeader title={title} />
+            <FormScrollView>{children}</FormScrollView>
+            <GenerateFooter script={script} />
+          </KeyboardAvoider>
+        );
+    }
+  }
+
+  return <Screen>{renderContent()}</Screen>;
 }

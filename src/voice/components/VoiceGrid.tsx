@@ -1,10 +1,14 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { VoiceId } from '../../api/types';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { VOICE_COVERS, VOICE_IDS } from '../voice-options';
+
+/** The width that a voice's name needs at the default text size. */
+const MIN_COLUMN_WIDTH = 64;
+const MAX_COLUMN_COUNT = 5;
 
 interface VoiceGridProps {
   selectedId: VoiceId;
@@ -16,6 +20,13 @@ export function VoiceGrid({
   onSelect,
 }: VoiceGridProps): React.JSX.Element {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.min(
+    Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)),
+    MAX_COLUMN_COUNT,
+  );
+  // At a total of exactly 100%, Yoga's rounding can wrap the last column.
+  const columnStyle = { width: `${99.9 / Math.max(columnCount, 1)}%` } as const;
   return (
     <View
       role="radiogroup"
@@ -28,7 +39,8 @@ export function VoiceGrid({
           role="radio"
           aria-checked={voiceId === selectedId}
           onPress={() => onSelect(voiceId)}
-          className="w-1/5 items-center gap-0.5 active:opacity-70"
+          style={columnStyle}
+          className="items-center gap-0.5 active:opacity-70"
         >
           <View
             className={`rounded-full border-2 p-0.5 ${
@@ -39,11 +51,7 @@ export function VoiceGrid({
           >
             <IconTile {...VOICE_COVERS[voiceId]} size={52} isRound />
           </View>
-          <Text
-            variant="caption"
-            className="text-center"
-            maxFontSizeMultiplier={1.2}
-          >
+          <Text variant="caption" className="text-center">
             {t(`voice.voices.${voiceId}`)}
           </Text>
         </Pressable>

@@ -1,16 +1,18 @@
-import Trash from 'lucide-react-native/icons/trash';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextStyle } from 'react-native';
 import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { TextField } from '../../../components/TextField';
 import { SpeakerBadge } from '../../../teleprompter/components/SpeakerBadge';
 import { MoodChips } from '../../../voice/components/MoodChips';
-import { TurnError } from '../../../voice/components/TurnError';
-import { getSpeaker, type Turn } from '../../../voice/script';
+import { TurnField } from '../../../voice/components/TurnField';
+import {
+  getSpeaker,
+  MIN_DIALOGUE_TURN_COUNT,
+  type Turn,
+} from '../../../voice/script';
 import { OptionPicker } from './OptionPicker';
+import { RemoveTurnButton } from './RemoveTurnButton';
 
 const FIELD_STYLE: TextStyle = { fontWeight: '600', marginBottom: 6 };
 
@@ -41,19 +43,19 @@ export function TurnCard({
     >
       <SpeakerBadge speaker={speaker} size={22} />
       <View className="flex-1">
-        <TextField
+        <TurnField
           label={t('voice.turnLabel', { number, speaker })}
           placeholder={t(
             turnIndex === 0
               ? 'voice.firstTurnPlaceholder'
               : 'voice.replyPlaceholder',
           )}
-          multiline
-          value={turn.text}
+          turn={turn}
+          turnIndex={turnIndex}
+          autoFocus={turnIndex >= MIN_DIALOGUE_TURN_COUNT && turn.text === ''}
           onChangeText={text => onChange({ text })}
           style={FIELD_STYLE}
         />
-        <TurnError turn={turn} turnIndex={turnIndex} />
         <View className="flex-row items-center justify-between gap-2">
           <OptionPicker
             label={t('voice.turnMood', { number, mood })}
@@ -68,13 +70,7 @@ export function TurnCard({
             </Text>
           </OptionPicker>
           {canRemove && (
-            <IconButton
-              icon={Trash}
-              label={t('voice.removeTurn', { number })}
-              variant="plain"
-              iconColor="muted"
-              onPress={onRemove}
-            />
+            <RemoveTurnButton turn={turn} number={number} onRemove={onRemove} />
           )}
         </View>
       </View>

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
+import { FormScrollView } from '../../../components/FormScrollView';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { PreviewButton } from '../../../playback/PreviewButton';
 import { NameField } from '../../../user-sounds/components/NameField';
@@ -53,10 +53,7 @@ export function ImportEditor({
 
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow px-5 pb-4 pt-1"
-      >
+      <FormScrollView>
         <SourceCard
           source={source}
           isDisabled={isSaving}
@@ -84,7 +81,7 @@ export function ImportEditor({
         />
         <SectionLabel label={t('mySounds.name')} />
         <NameField name={name} onChange={onNameChange} />
-      </ScrollView>
+      </FormScrollView>
       <Button
         label={t('importSound.save')}
         icon={Check}

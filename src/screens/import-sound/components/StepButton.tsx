@@ -12,6 +12,8 @@ import { COARSE_STEP_MS } from '../../../user-sounds/import-window';
 interface StepButtonProps {
   /** Negative for an earlier start. */
   stepMs: number;
+  /** The window, which a screen reader repeats after each press. */
+  valueText: string;
   isDisabled: boolean;
   onPress(): void;
 }
@@ -19,6 +21,7 @@ interface StepButtonProps {
 /** The arrow follows the time axis, so it is never mirrored. */
 export function StepButton({
   stepMs,
+  valueText,
   isDisabled,
   onPress,
 }: StepButtonProps): React.JSX.Element {
@@ -37,6 +40,7 @@ export function StepButton({
         stepMs < 0 ? 'importSound.moveEarlier' : 'importSound.moveLater',
         { seconds },
       )}
+      accessibilityValue={{ text: valueText }}
       disabled={isDisabled}
       onPress={onPress}
       className={`min-h-11 min-w-11 flex-1 items-center justify-center active:opacity-70 ${

@@ -1,11 +1,10 @@
 import React, { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { Waveform } from '../../../components/Waveform';
 import type { ImportWindow } from '../../../user-sounds/import-window';
-
-const DRAG_THRESHOLD = 4;
+import { createHorizontalPan } from '../create-horizontal-pan';
 
 interface WindowDetailProps {
   peaks: number[];
@@ -25,9 +24,7 @@ export function WindowDetail({
 }: WindowDetailProps): React.JSX.Element {
   const [width, setWidth] = useState(1);
   const dragStartMsRef = useRef(0);
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+  const pan = createHorizontalPan()
     .onBegin(() => {
       dragStartMsRef.current = window.startMs;
     })
@@ -39,6 +36,7 @@ export function WindowDetail({
   return (
     <GestureDetector gesture={pan}>
       <View
+        testID="window-detail"
         collapsable={false}
         className="py-1.5"
         onLayout={event => setWidth(event.nativeEvent.layout.width)}

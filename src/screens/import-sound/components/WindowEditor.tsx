@@ -50,6 +50,7 @@ export function WindowEditor({
       <StepButton
         key={stepMs}
         stepMs={stepMs}
+        valueText={valueText}
         isDisabled={window.startMs === (stepMs < 0 ? 0 : maxStartMs)}
         onPress={() => onMove(window.startMs + stepMs)}
       />
@@ -60,7 +61,6 @@ export function WindowEditor({
       <Text
         variant="title"
         aria-label={valueText}
-        aria-live="polite"
         maxFontSizeMultiplier={1.2}
         className="text-center tabular-nums"
       >

@@ -15,9 +15,9 @@ import {
   getMaxStartMs,
   type ImportWindow,
 } from '../../../user-sounds/import-window';
+import { createHorizontalPan } from '../create-horizontal-pan';
 
 const WAVEFORM_HEIGHT = 76;
-const DRAG_THRESHOLD = 4;
 const MIN_TOUCH_WIDTH = 44;
 const MIN_SCREEN_READER_STEP_MS = 5000;
 /** A screen reader crosses any file in at most this many gestures. */
@@ -57,9 +57,7 @@ export function WindowSlider({
     onMove(Math.round(startMs / COARSE_STEP_MS) * COARSE_STEP_MS);
   }
 
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+  const pan = createHorizontalPan()
     .onBegin(({ x }) => {
       const isOnWindow =
         Math.abs(x - centerX) <= Math.max(windowWidth, MIN_TOUCH_WIDTH) / 2;

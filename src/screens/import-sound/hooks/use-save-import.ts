@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 import { getErrorCode } from '../../../dubs/error-code';
 import { useServices } from '../../../services/services-context';
 import { showToast } from '../../../toast/show-toast';
@@ -34,6 +35,7 @@ export function useSaveImport(
     try {
       await saveSound({
         ...details,
+        id: createUuid(),
         kind: 'imported',
         temporaryPath: await clip.prepareClip(),
         transcript: [],

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/use-announcement';
 import { ideasRequested, selectIdeas } from '../../../voice/ideas-slice';
 
 const IDEA_CLASSES =
@@ -30,6 +32,9 @@ export function IdeasSheet({
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { status, lines } = useSelector(selectIdeas);
+  useAnnouncement(
+    isOpen && status === 'failed' ? t('voice.ideasFailed') : null,
+  );
 
   function selectLine(line: string): void {
     onClose();
@@ -65,7 +70,7 @@ export function IdeasSheet({
       ))}
       <Button
         label={t(status === 'failed' ? 'voice.tryAgain' : 'voice.moreIdeas')}
-        icon={Shuffle}
+        icon={status === 'failed' ? RotateCcw : Shuffle}
         variant="inverse"
         className="mt-2"
         isDisabled={status === 'loading'}

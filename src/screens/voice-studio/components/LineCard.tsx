@@ -6,10 +6,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useProGate } from '../../../billing/use-pro-gate';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { TextField } from '../../../components/TextField';
 import { selectIsOnline } from '../../../lifecycle/lifecycle-slice';
 import { LengthCounter } from '../../../voice/components/LengthCounter';
-import { TurnError } from '../../../voice/components/TurnError';
+import { TurnField } from '../../../voice/components/TurnField';
 import { ideasRequested } from '../../../voice/ideas-slice';
 import {
   getTurnLength,
@@ -50,15 +49,14 @@ export function LineCard({
 
   return (
     <Card className="p-4">
-      <TextField
+      <TurnField
         label={t('voice.lineLabel')}
         placeholder={t('voice.linePlaceholder')}
-        multiline
-        value={turn.text}
+        turn={turn}
+        turnIndex={0}
         onChangeText={onChangeText}
         style={FIELD_STYLE}
       />
-      <TurnError turn={turn} turnIndex={0} />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Button
           label={t('voice.ideas')}
