@@ -76,6 +76,7 @@ export const ar: Translation<
     aiBadge: 'AI',
     percent: '{{percent}}%',
     composing: 'جارٍ تجهيز مقطعك',
+    composed: 'مقطعك جاهز',
     composeFailedTitle: 'لم يكتمل المقطع',
     composeErrors: {
       failed: 'تسجيلك بأمان. حاول مجددًا.',

@@ -82,6 +82,7 @@ export const de: Translation<'one' | 'other'> = {
     aiBadge: 'KI',
     percent: '{{percent}}\u00a0%',
     composing: 'Dein Clip entsteht',
+    composed: 'Dein Clip ist fertig',
     composeFailedTitle: 'Clip nicht fertig',
     composeErrors: {
       failed: 'Deine Aufnahme ist sicher. Versuch’s noch mal.',

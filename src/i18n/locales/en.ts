@@ -75,6 +75,7 @@ export const en = {
     aiBadge: 'AI',
     percent: '{{percent}}%',
     composing: 'Making your clip',
+    composed: 'Your clip is ready',
     composeFailedTitle: 'Clip not finished',
     composeErrors: {
       failed: 'Your recording is safe. Try again.',

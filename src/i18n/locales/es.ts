@@ -79,6 +79,7 @@ export const es: Translation<'one' | 'many' | 'other'> = {
     aiBadge: 'IA',
     percent: '{{percent}}\u00a0%',
     composing: 'Creando tu clip',
+    composed: 'Tu clip está listo',
     composeFailedTitle: 'Clip sin terminar',
     composeErrors: {
       failed: 'Tu grabación está a salvo. Prueba otra vez.',

@@ -79,6 +79,7 @@ export const fr: Translation<'one' | 'many' | 'other'> = {
     aiBadge: 'IA',
     percent: '{{percent}}\u00a0%',
     composing: 'Création de ton clip',
+    composed: 'Ton clip est prêt',
     composeFailedTitle: 'Clip non terminé',
     composeErrors: {
       failed: 'Ta prise est intacte. Réessaie.',

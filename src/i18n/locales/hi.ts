@@ -76,6 +76,7 @@ export const hi: Translation<'one' | 'other'> = {
     aiBadge: 'AI',
     percent: '{{percent}}%',
     composing: 'आपकी क्लिप बन रही है',
+    composed: 'आपकी क्लिप तैयार है',
     composeFailedTitle: 'क्लिप पूरी नहीं हुई',
     composeErrors: {
       failed: 'आपकी रिकॉर्डिंग सुरक्षित है। फिर कोशिश करें।',

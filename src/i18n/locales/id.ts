@@ -74,6 +74,7 @@ export const id: Translation<'other'> = {
     aiBadge: 'AI',
     percent: '{{percent}}%',
     composing: 'Membuat klipmu',
+    composed: 'Klipmu sudah siap',
     composeFailedTitle: 'Klip belum jadi',
     composeErrors: {
       failed: 'Rekamanmu aman. Coba lagi.',

@@ -76,6 +76,7 @@ export const ja: Translation<'other'> = {
     aiBadge: 'AI',
     percent: '{{percent}}%',
     composing: 'クリップを作成中',
+    composed: 'クリップができました',
     composeFailedTitle: 'クリップが未完成です',
     composeErrors: {
       failed: '録画は無事です。もう一度試してね。',

@@ -76,6 +76,7 @@ export const ko: Translation<'other'> = {
     aiBadge: 'AI',
     percent: '{{percent}}%',
     composing: '클립 만드는 중',
+    composed: '클립이 완성됐어요',
     composeFailedTitle: '클립이 완성되지 않았어요',
     composeErrors: {
       failed: '촬영본은 안전해요. 다시 시도해 주세요.',

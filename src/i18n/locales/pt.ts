@@ -78,6 +78,7 @@ export const pt: Translation<'one' | 'many' | 'other'> = {
     aiBadge: 'IA',
     percent: '{{percent}}%',
     composing: 'Criando seu clipe',
+    composed: 'Seu clipe está pronto',
     composeFailedTitle: 'Clipe não finalizado',
     composeErrors: {
       failed: 'Sua gravação está segura. Tente de novo.',

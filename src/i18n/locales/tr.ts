@@ -75,6 +75,7 @@ export const tr: Translation<'one' | 'other'> = {
     aiBadge: 'YZ',
     percent: '%{{percent}}',
     composing: 'Klibin hazırlanıyor',
+    composed: 'Klibin hazır',
     composeFailedTitle: 'Klip tamamlanmadı',
     composeErrors: {
       failed: 'Çekimin güvende. Tekrar dene.',
