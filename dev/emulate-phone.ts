@@ -11,6 +11,9 @@ Object.assign(Element.prototype, {
   scroll(this: Element, { left = 0, ...options }: ScrollToOptions): void {
     const isRightToLeft = getComputedStyle(this).direction === 'rtl';
     const origin = isRightToLeft ? this.scrollWidth - this.clientWidth : 0;
-    this.scrollTo({ ...options, left: left - origin });
+    // react-native-web replaces the element's own `scrollTo`.
+    Reflect.apply(Element.prototype.scrollTo, this, [
+      { ...options, left: left - origin },
+    ]);
   },
 });
