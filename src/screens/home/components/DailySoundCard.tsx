@@ -85,7 +85,7 @@ export function DailySoundCard({
         >
           {headline}
         </Text>
-        <View className="flex-row items-center gap-1">
+        <View className="-me-4 flex-row items-center">
           <Text variant="label" color="white" className="shrink">
             {details.join(' · ')}
           </Text>
