@@ -252,7 +252,7 @@ export const ja: Translation<'other'> = {
   },
   paywall: {
     badge: 'PRO',
-    title: 'どんなサウンドも。\nどんなセリフも。',
+    title: 'どんな音源も。\nどんなセリフも。',
     benefits: {
       library: 'すべてのサウンドが使い放題',
       voices: 'AIボイスのセリフが毎月80回',

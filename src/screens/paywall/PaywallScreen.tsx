@@ -51,6 +51,7 @@ export function PaywallScreen({
             label={t('paywall.restore')}
             variant="plain"
             size="small"
+            className="shrink"
             isLoading={isRestoring}
             isDisabled={purchaseStatus === 'purchasing'}
             onPress={() => dispatch(restoreRequested())}

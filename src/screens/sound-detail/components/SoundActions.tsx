@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Video from 'lucide-react-native/icons/video';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import type { SoundRef } from '../../../sounds/dubbable-sound';
 import {
@@ -11,6 +11,9 @@ import {
   useSoundAccess,
 } from '../../../sounds/use-sound-access';
 import { useVideoUpload } from '../../../uploads/use-video-upload';
+
+/** In a shorter window the buttons share a row, to leave room for the transcript. */
+const MIN_STACKED_HEIGHT = 640;
 
 interface SoundActionsProps {
   soundRef: SoundRef;
@@ -23,18 +26,24 @@ export function SoundActions({
   const isLocked = useSoundAccess(soundRef) === 'locked';
   const openCamera = useOpenCamera();
   const { isPicking, uploadVideo } = useVideoUpload();
+  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
+  const uploadIcon = isLocked ? Lock : Images;
   return (
-    <View className="gap-2.5 px-5 pt-2">
+    <View
+      className={`gap-2.5 px-5 pt-2 ${isStacked ? '' : 'flex-row flex-wrap'}`}
+    >
       <Button
         label={t('soundDetail.dub')}
         icon={isLocked ? Lock : Video}
+        className="max-w-full grow"
         onPress={() => openCamera(soundRef)}
       />
       <Button
         label={t('soundDetail.useOnVideo')}
-        icon={isLocked ? Lock : Images}
+        icon={isStacked ? uploadIcon : undefined}
         variant="secondary"
         isLoading={isPicking}
+        className="max-w-full grow"
         onPress={() => uploadVideo(soundRef)}
       />
     </View>

@@ -1,6 +1,7 @@
 import React from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Sound } from '../../../api/types';
+import { LeftToRightView } from '../../../direction/LeftToRightView';
 import { useSoundPreview } from '../../../playback/use-sound-preview';
 import { Teleprompter } from '../../../teleprompter/Teleprompter';
 import { useTranscriptScroll } from '../hooks/use-transcript-scroll';
@@ -27,7 +28,9 @@ export function SoundPlayer({ sound }: SoundPlayerProps): React.JSX.Element {
       >
         <SoundSummary sound={sound} />
         <View>
-          <PlayerCard sound={sound} preview={preview} />
+          <LeftToRightView>
+            <PlayerCard sound={sound} preview={preview} />
+          </LeftToRightView>
         </View>
         {sound.transcript.length > 0 ? (
           <View className="pt-6">
