@@ -50,8 +50,10 @@ export class PlaybackClock {
     this.recentSamples = [...this.recentSamples, sample].filter(
       recentSample => arrivalMs - recentSample.arrivalMs <= windowMs,
     );
-    // The expected value of the lowest delay, which matters while there are few samples.
-    const lowestDelayMs = DELAY_RANGE_MS / (this.recentSamples.length + 1);
+    // Twice the expected lowest delay, at most half the range: it matters while there are
+    // few samples, and errs early, because the display can wait but a late cue is missed.
+    const lowestDelayMs =
+      DELAY_RANGE_MS * Math.min(1 / 2, 2 / (this.recentSamples.length + 1));
     const originMs =
       Math.min(...this.getOriginsMs(this.recentSamples)) - lowestDelayMs;
     return {
