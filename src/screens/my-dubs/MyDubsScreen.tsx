@@ -30,8 +30,12 @@ export function MyDubsScreen(): React.JSX.Element {
   useScrollToTop(listRef);
   const headerActions = dubIds.length > 0 && (
     <>
-      {' '}
-      <Text variant="detail" color="muted">
+      <Text
+        variant="detail"
+        color="muted"
+        maxFontSizeMultiplier={1.3}
+        className="max-[359px]:hidden"
+      >
         {t('myDubs.clipCount', { count: dubIds.length })}
       </Text>
       <IconButton
