@@ -1,6 +1,7 @@
 import React, { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '../components/Text';
 import { FilteredImage } from './FilteredImage';
 import { getLookMatrix, LOOK_IDS, type LookId } from './looks';
@@ -37,7 +38,7 @@ interface LookStripProps {
   imageUri?: string;
 }
 
-/** Scrolls from edge to edge, and opens with the selected look in view. */
+/** Scrolls from edge to edge, and keeps the selected look in view. */
 export function LookStrip({
   selectedLookId,
   onSelect,
@@ -45,15 +46,15 @@ export function LookStrip({
 }: LookStripProps): React.JSX.Element {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const selectedCenterX = useRef(0);
+  const isMotionReduced = useReducedMotion();
+  const centerXByLook = useRef(new Map<LookId, number>()).current;
   const viewportWidth = useRef(0);
 
-  function centerSelectedLook(): void {
-    if (selectedCenterX.current > 0 && viewportWidth.current > 0) {
-      scrollViewRef.current?.scrollTo({
-        x: selectedCenterX.current - viewportWidth.current / 2,
-        animated: false,
-      });
+  function centerLook(lookId: LookId, animated = false): void {
+    const centerX = centerXByLook.get(lookId);
+    if (centerX !== undefined && viewportWidth.current > 0) {
+      const x = Math.max(0, centerX - viewportWidth.current / 2);
+      scrollViewRef.current?.scrollTo({ x, animated });
     }
   }
 
@@ -65,7 +66,7 @@ export function LookStrip({
       className="shrink-0 grow-0"
       onLayout={({ nativeEvent: { layout } }) => {
         viewportWidth.current = layout.width;
-        centerSelectedLook();
+        centerLook(selectedLookId);
       }}
     >
       <View
@@ -80,11 +81,14 @@ export function LookStrip({
               key={lookId}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => onSelect(lookId)}
+              onPress={() => {
+                onSelect(lookId);
+                centerLook(lookId, !isMotionReduced);
+              }}
               onLayout={({ nativeEvent: { layout } }) => {
+                centerXByLook.set(lookId, layout.x + layout.width / 2);
                 if (isSelected) {
-                  selectedCenterX.current = layout.x + layout.width / 2;
-                  centerSelectedLook();
+                  centerLook(lookId);
                 }
               }}
               className="items-center gap-1 active:opacity-70"
@@ -96,10 +100,7 @@ export function LookStrip({
               >
                 <LookThumbnail lookId={lookId} imageUri={imageUri} />
               </View>
-              <Text
-                variant={isSelected ? 'caption' : 'footnote'}
-                maxFontSizeMultiplier={1.3}
-              >
+              <Text variant="caption" maxFontSizeMultiplier={1.3}>
                 {t(`looks.names.${lookId}`)}
               </Text>
             </Pressable>

@@ -55,14 +55,16 @@ export function useTake({
     sessionRef.current?.stop(reason);
   const interruptSession = (): void => stopSession('interruption');
 
-  const playback = useSoundPlayback({
+  const playback: SoundPlayback = useSoundPlayback({
     path: audioPath,
     rate: 1 / speed,
     durationMs: soundDurationMs,
     onEnd: () => stopSession('sound_ended'),
     // One capture lead cannot describe both sides of a stall.
     onStall: interruptSession,
-    onInterruption: interruptSession,
+    // A rehearsal has no paused state, so it rewinds.
+    onInterruption: () =>
+      sessionRef.current ? interruptSession() : playback.stop(),
     onError: interruptSession,
   });
 

@@ -2,12 +2,23 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import React, { Profiler } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getAnimatedStyle, makeMutable } from 'react-native-reanimated';
+import {
+  getAnimatedStyle,
+  makeMutable,
+  useReducedMotion,
+} from 'react-native-reanimated';
 import { createCue, removeDirectionMarks } from '../../test/fixtures/cues';
 import { advanceTime } from '../../test/launch-app';
 import { DirectionView } from '../direction/DirectionView';
 import { i18n } from '../i18n/i18n';
 import { Teleprompter } from './Teleprompter';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
+beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
 
 const SPEAKER_A_COLOR = '#FFE14D';
 const SPEAKER_B_COLOR = '#5CE1FF';
@@ -111,6 +122,19 @@ it('dims the previous line when the next one arrives', async () => {
   ]);
   await moveTo(2500, 2000);
   expect(['One', 'Two', 'Three'].map(getRowOpacity)).toEqual([0.38, 1, 0.72]);
+});
+
+it.each([
+  ['scrolls to the next line', false, false],
+  ['shows the next line without scrolling under Reduce Motion', true, true],
+])('%s', async (_, isMotionReduced, isInPlaceAtOnce) => {
+  jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
+  const { moveTo } = await mountTeleprompter([
+    createCue('One'),
+    createCue('Two', 3000, 4000),
+  ]);
+  await moveTo(2500, 50);
+  expect(getRowOpacity('Two') === 1).toBe(isInPlaceAtOnce);
 });
 
 it('returns to the first line at once when the sound is rewound', async () => {

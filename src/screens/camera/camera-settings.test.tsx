@@ -92,6 +92,17 @@ it('rehearses at the chosen speed without recording', async () => {
   expect(screen.getByRole('button', { name: 'Rehearse' })).toBeVisible();
 });
 
+it('starts a rehearsal over after an interruption', async () => {
+  const { audio } = await launchToCamera();
+  await press('Rehearse');
+  await advanceTime(2000);
+  act(audio.interrupt);
+
+  await press('Rehearse');
+
+  expect(audio.playbacks[1].startPositionMs).toBe(0);
+});
+
 it('starts the sound over when Record follows a rehearsal', async () => {
   const { audio } = await launchToCamera();
   await press('Rehearse');

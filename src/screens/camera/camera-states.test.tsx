@@ -114,6 +114,20 @@ describe('the sound', () => {
     expect(getRecordButton()).toBeEnabled();
   });
 
+  it('names a full disk as the cause of a failed download', async () => {
+    const services = createFakeServices();
+    services.files.downloadFile.mockRejectedValue(new Error('ENOSPC'));
+    services.device.getFreeStorageBytes.mockResolvedValue(0);
+
+    await launchToCamera(services);
+
+    expect(
+      screen.getByText(
+        'Your phone is out of space. Free some up and try again.',
+      ),
+    ).toBeVisible();
+  });
+
   it('reloads on Retry after a playback error', async () => {
     const { audio } = await launchToCamera();
     act(audio.fail);

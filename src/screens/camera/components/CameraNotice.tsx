@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
+import { useAnnouncement } from '../../../components/use-announcement';
 import type { GradientName } from '../../../theme/gradients';
 import { useBackPress } from '../hooks/use-back-press';
 
@@ -28,6 +29,7 @@ export function CameraNotice({
 }: CameraNoticeProps): React.JSX.Element {
   const { t } = useTranslation();
   useBackPress(onClose);
+  useAnnouncement(content.title);
   return (
     <Screen isAlwaysDark>
       <View className="flex-row px-4">

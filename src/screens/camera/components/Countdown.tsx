@@ -1,7 +1,8 @@
-import React, { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/use-announcement';
 
 const ENTER_ANIMATION = ZoomIn.duration(160);
 
@@ -12,9 +13,7 @@ interface CountdownProps {
 export function Countdown({
   remainingSeconds,
 }: CountdownProps): React.JSX.Element {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(String(remainingSeconds));
-  }, [remainingSeconds]);
+  useAnnouncement(String(remainingSeconds));
 
   return (
     <View

@@ -1,8 +1,8 @@
-import React, { useState } from 'react';
+import React from 'react';
 import { View } from 'react-native';
-import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import type { SharedValue } from 'react-native-reanimated';
 import { formatDuration } from '../../../i18n/format-duration';
+import { usePositionStep } from '../../../playback/use-position-step';
 import { Pill } from './Pill';
 
 interface TimeLabelProps {
@@ -17,15 +17,7 @@ export function TimeLabel({
   soundDurationMs,
   speed,
 }: TimeLabelProps): React.JSX.Element {
-  const [elapsedSeconds, setElapsedSeconds] = useState(0);
-  useAnimatedReaction(
-    () => Math.floor((positionMs.get() * speed) / 1000),
-    (seconds, previousSeconds) => {
-      if (seconds !== previousSeconds) {
-        scheduleOnRN(setElapsedSeconds, seconds);
-      }
-    },
-  );
+  const elapsedSeconds = usePositionStep(positionMs, 1000 / speed);
   const elapsedTime = formatDuration(elapsedSeconds * 1000);
   return (
     <Pill
