@@ -2,14 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { createFakeServices } from '../../test/fakes/fake-services';
 import { launchApp, press } from '../../test/launch-app';
+import { getDirection } from '../../test/layout-direction';
 import { launchToSettings } from '../../test/open-settings';
 import { ar } from '../i18n/locales/ar';
-
-/** Returns the direction that Yoga gives `node`: that of the nearest view with one. */
-function getDirection(node) {
-  const style = typeof node.type === 'string' && node.props.style;
-  return StyleSheet.flatten(style)?.direction ?? getDirection(node.parent);
-}
 
 const getBackButton = (name = ar.common.back) =>
   screen.getByRole('button', { name });

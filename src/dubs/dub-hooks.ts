@@ -48,11 +48,13 @@ export function useExportControl(
 ): ExportControl {
   const dispatch = useDispatch();
   const activeExport = useSelector(selectActiveExport);
+  const isLoading =
+    activeExport?.dubId === dub.id && activeExport.destination === destination;
+  // One export runs at a time, and a request during another one would be dropped.
+  const isBlocked = activeExport !== null && !isLoading;
   return {
     onPress: () => dispatch(exportRequested({ dubId: dub.id, destination })),
-    isLoading:
-      activeExport?.dubId === dub.id &&
-      activeExport.destination === destination,
-    isDisabled: dub.status === 'failed',
+    isLoading,
+    isDisabled: dub.status === 'failed' || isBlocked,
   };
 }

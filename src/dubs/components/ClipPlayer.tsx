@@ -1,7 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type LayoutRectangle } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { useAnnouncement } from '../../components/use-announcement';
 import { FilteredImage } from '../../looks/FilteredImage';
 import { getLookMatrix } from '../../looks/looks';
 import { useServices } from '../../services/services-context';
@@ -29,7 +31,12 @@ export function ClipPlayer({
   dub,
   look = dub,
 }: ClipPlayerProps): React.JSX.Element {
+  const { t } = useTranslation();
   const { files } = useServices();
+  const [wasReadyAtMount] = useState(dub.status === 'ready');
+  useAnnouncement(
+    !wasReadyAtMount && dub.status === 'ready' ? t('dubs.composed') : null,
+  );
   const [bounds, setBounds] = useState<LayoutRectangle>();
   const hasFailed = useComposeError(dub) !== null;
   const width = bounds

@@ -9,6 +9,7 @@ import Animated, {
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { LeftToRightView } from '../../direction/LeftToRightView';
 import { useServices } from '../../services/services-context';
 import { useIsScreenActive } from '../use-is-screen-active';
 
@@ -83,11 +84,11 @@ export function LoopingVideo({
               <Icon icon={Play} size={28} color="white" isFilled />
             </View>
           )}
-          <View className="absolute inset-x-3.5 bottom-3 h-[3px] flex-row overflow-hidden rounded-full bg-white/30">
+          <LeftToRightView className="absolute inset-x-3.5 bottom-3 h-[3px] flex-row overflow-hidden rounded-full bg-white/30">
             <Animated.View style={playedStyle}>
               <View className="flex-1 bg-white" />
             </Animated.View>
-          </View>
+          </LeftToRightView>
         </Pressable>
       )}
     </View>

@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { useAnnouncement } from '../../components/use-announcement';
 import { countCodePoints } from '../../i18n/count-code-points';
 import {
   MAX_NOTE_LENGTH,
@@ -38,6 +39,7 @@ export function ReportForm({ target }: ReportFormProps): React.JSX.Element {
   const { reason, note } = draft;
   const noteLength = countCodePoints(note);
   const isNoteTooLong = noteLength > MAX_NOTE_LENGTH;
+  useAnnouncement(isNoteTooLong ? t('reports.noteTooLong') : null);
 
   function changeDraft(changes: Partial<ReportDraft>): void {
     dispatch(draftChanged({ target, draft: { ...draft, ...changes } }));

@@ -1,9 +1,10 @@
-import React, { useEffect } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/use-announcement';
 import type { Report } from '../report';
 import { STATUS_ICONS } from '../use-report-action';
 
@@ -18,7 +19,7 @@ export function ReportStatus({
 }: ReportStatusProps): React.JSX.Element {
   const { t } = useTranslation();
   const title = t(`reports.${status}.title`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <>
       <View className="mb-5 mt-1 min-h-20 flex-row items-center gap-4">

@@ -26,6 +26,15 @@ it('shares the latest edits while they are still being applied', async () => {
   expect(mediaEngine.readClip(sharedPath).audioTracks[0].offsetMs).toBe(-20);
 });
 
+it('disables Share while Save to gallery waits for the latest edits', async () => {
+  await launchToClip();
+  await press('Sound later');
+
+  await press('Save to gallery');
+
+  expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+});
+
 it('exports nothing when the latest edits cannot be applied', async () => {
   const { shareSheet, mediaEngine } = await launchToClip();
   mediaEngine.muxAudio.mockRejectedValue(

@@ -47,7 +47,7 @@ export function ClipLayout({
         {closeButton}
       </View>
       {children}
-      <View className={`w-[60px] ${opacityClass}`}>{tools}</View>
+      <View className={`min-w-[60px] max-w-24 ${opacityClass}`}>{tools}</View>
     </View>
   );
 }

@@ -61,7 +61,11 @@ export function DubEditor({
       >
         <ClipPlayer dub={dub} look={look} />
       </ClipLayout>
-      <View className={`px-5 ${isCompact ? 'gap-2.5 pt-2.5' : 'gap-6 pt-3'}`}>
+      <View
+        className={`px-5 ${isCompact ? 'gap-2.5 pt-2.5' : 'gap-6 pt-3'} ${
+          isLookSheetOpen ? 'opacity-0' : 'opacity-100'
+        }`}
+      >
         {errorCode ? (
           <ComposeFailureCard dub={dub} errorCode={errorCode} />
         ) : (

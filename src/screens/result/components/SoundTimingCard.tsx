@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Slider } from '../../../components/Slider';
 import { Text } from '../../../components/Text';
+import { LeftToRightView } from '../../../direction/LeftToRightView';
 import { MAX_OFFSET_MS, OFFSET_STEP_MS } from '../../../dubs/dub';
 import { SliderHeader } from './SliderHeader';
 
@@ -38,7 +39,7 @@ export function SoundTimingCard({
   return (
     <Card className="px-4 pb-2.5 pt-3">
       <SliderHeader label={t('result.soundTiming')} valueText={offsetText} />
-      <View className="mt-1 flex-row items-center">
+      <LeftToRightView className="mt-1 flex-row items-center">
         <IconButton
           icon={Minus}
           label={t('result.soundEarlier')}
@@ -63,8 +64,8 @@ export function SoundTimingCard({
           isDisabled={offsetMs >= MAX_OFFSET_MS}
           onPress={() => commitOffset(offsetMs + OFFSET_STEP_MS)}
         />
-      </View>
-      <View
+      </LeftToRightView>
+      <LeftToRightView
         aria-hidden
         className="pointer-events-none -mt-2 flex-row justify-between px-14"
       >
@@ -74,7 +75,7 @@ export function SoundTimingCard({
         <Text variant="footnote" color="muted" maxFontSizeMultiplier={1.3}>
           {t('result.later')}
         </Text>
-      </View>
+      </LeftToRightView>
     </Card>
   );
 }

@@ -37,7 +37,7 @@ export function ToolRail({
       showsHorizontalScrollIndicator={false}
       bounces={false}
       contentContainerClassName={
-        isHorizontal ? 'grow justify-end gap-4' : 'items-center gap-3'
+        isHorizontal ? 'grow justify-end gap-4' : 'items-center gap-3 px-1.5'
       }
     >
       <IconButton

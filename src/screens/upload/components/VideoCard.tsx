@@ -14,8 +14,8 @@ interface VideoCardProps {
 export function VideoCard({ video }: VideoCardProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
-    <Card className="flex-row items-center gap-4 p-3">
-      <VideoThumbnail video={video} size={96} />
+    <Card className="flex-row items-center gap-3 p-3">
+      <VideoThumbnail video={video} size={72} />
       <View className="flex-1 items-start gap-0.5">
         <Text variant="strong">
           {t('uploads.yourVideo', {
