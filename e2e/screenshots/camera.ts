@@ -1,4 +1,26 @@
+import type { Page } from '@playwright/test';
 import { expect, test, TRANSIENT } from '../support/test';
+
+/** Each position is inside a word of the sound's second line. */
+const REHEARSALS = [
+  { name: 'rehearsing', soundId: 'the-last-slice', positionMs: 2600 },
+  { name: 'duet', soundId: 'anything-is-fine', positionMs: 2300 },
+  { name: 'arabic-line', soundId: 'just-one-bite', positionMs: 2550 },
+  { name: 'japanese-line', soundId: 'the-pudding-case', positionMs: 2950 },
+  { name: 'hindi-line', soundId: 'full-marks', positionMs: 2850 },
+  { name: 'beat', soundId: 'kitchen-disco', positionMs: 5000 },
+];
+
+/** Stalls the playing sound at `positionMs`, which freezes the teleprompter. */
+async function stallSound(page: Page, positionMs: number) {
+  await page.waitForFunction(positionSeconds => {
+    const audio = document.querySelector('audio')!;
+    if (audio.currentTime >= positionSeconds) {
+      audio.pause();
+      return true;
+    }
+  }, positionMs / 1000);
+}
 
 test('camera ready', async ({ app, page, saveScreenshot }) => {
   await app.launchToCamera();
@@ -22,12 +44,20 @@ test('camera recording', TRANSIENT, async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('camera-recording');
 });
 
-test('camera rehearsing', TRANSIENT, async ({ app, page, saveScreenshot }) => {
-  await app.launchToCamera();
-  await app.pressButton('Rehearse');
-  await page.waitForTimeout(1200);
-  await saveScreenshot('camera-rehearsing');
-});
+for (const { name, soundId, positionMs } of REHEARSALS) {
+  test(`camera rehearsing ${soundId}`, async ({
+    app,
+    page,
+    saveScreenshot,
+  }) => {
+    await app.featureSound(soundId);
+    await app.launchToCamera();
+    await app.selectOption('2×');
+    await app.pressButton('Rehearse');
+    await stallSound(page, positionMs);
+    await saveScreenshot(`camera-${name}`);
+  });
+}
 
 test('camera over a white wall', async ({ app, page, saveScreenshot }) => {
   await app.launchToCamera({ lowStorage: '1' });
@@ -72,7 +102,7 @@ test('camera unavailable', async ({ app, saveScreenshot }) => {
   await saveScreenshot('camera-unavailable');
 });
 
-test('camera interrupted', async ({ app, page, saveScreenshot }) => {
+test('camera interrupted', TRANSIENT, async ({ app, page, saveScreenshot }) => {
   await app.launchToCamera({ cameraDelay: '1600' });
   await app.pressButton('Record');
   await page.waitForFunction(() =>
@@ -83,3 +113,19 @@ test('camera interrupted', async ({ app, page, saveScreenshot }) => {
   await expect(page.getByText(/^Recording was interrupted/)).toBeInViewport();
   await saveScreenshot('camera-interrupted');
 });
+
+test(
+  'camera capture failure',
+  TRANSIENT,
+  async ({ app, page, saveScreenshot }) => {
+    await app.launchToCamera();
+    await page.evaluate(() => {
+      VideoEncoder.prototype.configure = () => {
+        throw new Error('The encoder is unavailable.');
+      };
+    });
+    await app.pressButton('Record');
+    await expect(page.getByText(/^That take couldn’t be/)).toBeInViewport();
+    await saveScreenshot('camera-capture-failed');
+  },
+);
