@@ -3,10 +3,13 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import type { Dub } from '../../../dubs/dub';
 import { useExportControl } from '../../../dubs/dub-hooks';
+
+/** With larger text, half of a row is narrower than a word, so the buttons may stack. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 interface SaveActionsProps {
   dub: Dub;
@@ -23,9 +26,10 @@ export function SaveActions({
   const galleryControl = useExportControl(dub, 'gallery');
   const shareControl = useExportControl(dub, 'share');
   const size = isCompact ? 'small' : 'regular';
+  const canStack = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   return (
     <View className="gap-2.5">
-      <View className="flex-row gap-2.5">
+      <View className={`flex-row gap-2.5 ${canStack ? 'flex-wrap' : ''}`}>
         <Button
           {...galleryControl}
           label={t('dubs.saveToGallery')}
