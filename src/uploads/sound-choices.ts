@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { selectSounds } from '../catalog/catalog-slice';
 import {
   getSearchTerms,
   normalizeSearchText,
@@ -8,6 +9,10 @@ import {
   selectSearchIndex,
   type SoundMatch,
 } from '../catalog/sound-search';
+import {
+  selectSoundAccess,
+  type AccessRootState,
+} from '../sounds/sound-access';
 import type { UserSound } from '../user-sounds/user-sound';
 import { selectUserSounds } from '../user-sounds/user-sounds-slice';
 
@@ -23,6 +28,14 @@ export interface ChoiceSection {
 export type ChoicesRootState = Parameters<typeof selectUserSounds>[0] &
   Parameters<typeof selectSearchIndex>[0];
 
+export function selectLockedSoundIds(state: AccessRootState): string[] {
+  return selectSounds(state)
+    .map(({ id }) => id)
+    .filter(
+      id => selectSoundAccess(state, { type: 'library', id }) === 'locked',
+    );
+}
+
 function searchUserSounds(sounds: UserSound[], query: string): UserSound[] {
   const terms = getSearchTerms(query);
   return sounds.filter(({ name, transcript }) => {
@@ -33,14 +46,25 @@ function searchUserSounds(sounds: UserSound[], query: string): UserSound[] {
   });
 }
 
-/** Returns the user's sounds and then the library's that match `query`, without an empty section. */
+/**
+ * Returns the user's sounds and then the library's that match `query`, without an empty
+ * section. The library's sounds in `lockedIds` come last.
+ */
 export const selectChoiceSections = createSelector(
   [
     selectUserSounds,
     selectSearchIndex,
     (_state: ChoicesRootState, query: string) => query,
+    (_state: ChoicesRootState, _query: string, lockedIds: string[]) =>
+      lockedIds,
   ],
-  (userSounds, searchIndex, query) => {
+  (userSounds, searchIndex, query, lockedIds) => {
+    const lockedIdSet = new Set(lockedIds);
+    const matches = searchSounds(searchIndex, query);
+    const sortedMatches = [
+      ...matches.filter(({ sound }) => !lockedIdSet.has(sound.id)),
+      ...matches.filter(({ sound }) => lockedIdSet.has(sound.id)),
+    ];
     const sections: ChoiceSection[] = [
       {
         key: 'user',
@@ -51,7 +75,7 @@ export const selectChoiceSections = createSelector(
       },
       {
         key: 'library',
-        data: searchSounds(searchIndex, query).map(match => ({
+        data: sortedMatches.map(match => ({
           type: 'library',
           ...match,
         })),

@@ -39,6 +39,21 @@ async function search(query: string) {
   await advanceTime();
 }
 
+it('lists locked sounds after those that the user can dub', async () => {
+  const services = createFakeServices();
+  serveSounds(services, [
+    DAILY_SOUND,
+    createSound('alarm', 'Alarm', { isFree: false }),
+    createSound('monday', 'Monday'),
+  ]);
+
+  await launchToSoundChooser(services);
+
+  expect(
+    screen.getAllByText(/^(Alarm|Monday)$/).map(text => text.props.children),
+  ).toEqual(['Monday', 'Alarm']);
+});
+
 it('gives the video the chosen sound as its only audio track', async () => {
   const services = await launchWithSounds();
 

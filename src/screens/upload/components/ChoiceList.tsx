@@ -3,7 +3,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { CatalogPlaceholder } from '../../../components/CatalogPlaceholder';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -16,6 +16,7 @@ import type { SoundRef } from '../../../sounds/dubbable-sound';
 import type { PickedVideo } from '../../../uploads/picked-video';
 import {
   selectChoiceSections,
+  selectLockedSoundIds,
   type ChoicesRootState,
   type SoundChoice,
 } from '../../../uploads/sound-choices';
@@ -51,8 +52,9 @@ export function ChoiceList({
   const insets = useSafeAreaInsets();
   const preview = useSoundPreview();
   const userPreview = useUserSoundPreview();
+  const lockedIds = useSelector(selectLockedSoundIds, shallowEqual);
   const sections = useSelector((state: ChoicesRootState) =>
-    selectChoiceSections(state, query),
+    selectChoiceSections(state, query, lockedIds),
   );
   const isSearching = query.trim() !== '';
 
