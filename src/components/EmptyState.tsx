@@ -12,6 +12,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** Omits the icon, so that the action stays in view in a small space. */
+  isCompact?: boolean;
   /** Shown under the action. */
   children?: React.ReactNode;
 }
@@ -23,14 +25,21 @@ export function EmptyState({
   title,
   message,
   action,
+  isCompact = false,
   children,
 }: EmptyStateProps): React.JSX.Element {
   return (
-    <View className="grow items-center justify-center px-6 py-8">
-      <View className="-rotate-6">
-        <IconTile icon={icon} gradient={gradient} size={112} />
-      </View>
-      <Text role="heading" variant="subtitle" className="mt-6 text-center">
+    <View
+      className={`grow items-center justify-center px-6 ${
+        isCompact ? 'py-2' : 'py-8'
+      }`}
+    >
+      {!isCompact && (
+        <View className="mb-6 -rotate-6">
+          <IconTile icon={icon} gradient={gradient} size={112} />
+        </View>
+      )}
+      <Text role="heading" variant="subtitle" className="text-center">
         {title}
       </Text>
       <Text color="muted" className="mt-2 max-w-80 text-center">

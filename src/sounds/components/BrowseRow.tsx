@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import React, { memo } from 'react';
+import { View } from 'react-native';
 import type { Sound } from '../../api/types';
 import type { PreviewStatus } from '../../playback/use-sound-preview';
 import { FavoriteButton } from './FavoriteButton';
@@ -30,7 +31,11 @@ export const BrowseRow = memo(function BrowseRowView({
       previewStatus={previewStatus}
       onTogglePreview={() => onTogglePreview(sound)}
       onPress={() => navigation.navigate('SoundDetail', { soundId: sound.id })}
-      trailing={<FavoriteButton sound={sound} variant="plain" />}
+      trailing={
+        <View className="-me-2.5">
+          <FavoriteButton sound={sound} variant="plain" />
+        </View>
+      }
     >
       {excerptText ? <MatchExcerpt text={excerptText} query={query} /> : null}
     </LibrarySoundRow>

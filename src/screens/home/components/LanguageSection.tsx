@@ -20,7 +20,7 @@ export function LanguageSection({
   const quote = getQuote(sound.transcript);
   return (
     <HomeSection title={t('home.inYourLanguage')}>
-      <Card className="py-1 pe-1.5 ps-3.5">
+      <Card className="py-1 pe-4 ps-3.5">
         <BrowseRow
           sound={sound}
           excerptText={quote && t('home.quote', { text: quote })}

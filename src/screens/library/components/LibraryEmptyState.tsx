@@ -7,6 +7,7 @@ import { selectSounds } from '../../../catalog/catalog-slice';
 import { selectFavoriteIds } from '../../../catalog/sound-lists-slice';
 import { CatalogPlaceholder } from '../../../components/CatalogPlaceholder';
 import { EmptyState } from '../../../components/EmptyState';
+import { useIsShortWindow } from '../../../components/use-is-short-window';
 import type { LibraryFilter } from '../hooks/use-filtered-sounds';
 import { LibrarySkeleton } from './LibrarySkeleton';
 
@@ -22,6 +23,7 @@ export function LibraryEmptyState({
   const { t } = useTranslation();
   const sounds = useSelector(selectSounds);
   const favoriteIds = useSelector(selectFavoriteIds);
+  const isCompact = useIsShortWindow();
   const action = { label: t('library.showAll'), onPress: onClearFilter };
 
   if (sounds.length === 0) {
@@ -35,6 +37,7 @@ export function LibraryEmptyState({
         title={t('library.noFavoritesTitle')}
         message={t('library.noFavoritesMessage')}
         action={action}
+        isCompact={isCompact}
       />
     );
   }
@@ -48,6 +51,7 @@ export function LibraryEmptyState({
         isNarrowed ? 'library.noFilterMatchMessage' : 'library.noMatchMessage',
       )}
       action={action}
+      isCompact={isCompact}
     />
   );
 }

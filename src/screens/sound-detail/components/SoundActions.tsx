@@ -3,17 +3,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import Video from 'lucide-react-native/icons/video';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { useIsShortWindow } from '../../../components/use-is-short-window';
 import type { SoundRef } from '../../../sounds/dubbable-sound';
 import {
   useOpenCamera,
   useSoundAccess,
 } from '../../../sounds/use-sound-access';
 import { useVideoUpload } from '../../../uploads/use-video-upload';
-
-/** In a shorter window the buttons share a row, to leave room for the transcript. */
-const MIN_STACKED_HEIGHT = 640;
 
 interface SoundActionsProps {
   soundRef: SoundRef;
@@ -26,7 +24,8 @@ export function SoundActions({
   const isLocked = useSoundAccess(soundRef) === 'locked';
   const openCamera = useOpenCamera();
   const { isPicking, uploadVideo } = useVideoUpload();
-  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
+  // In a short window the buttons share a row, to leave room for the transcript.
+  const isStacked = !useIsShortWindow();
   const uploadIcon = isLocked ? Lock : Images;
   return (
     <View
