@@ -3,13 +3,11 @@ import React from 'react';
 import { Pressable } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Spinner } from '../../../components/Spinner';
-import { Text } from '../../../components/Text';
 import { SettingRow, type SettingRowProps } from './SettingRow';
 
 interface ButtonRowProps extends Omit<SettingRowProps, 'children'> {
   onPress(): void;
   role?: 'button' | 'link';
-  value?: string;
   /** Marks a row that opens a screen or a picker. */
   hasChevron?: boolean;
   isLoading?: boolean;
@@ -18,7 +16,6 @@ interface ButtonRowProps extends Omit<SettingRowProps, 'children'> {
 export function ButtonRow({
   onPress,
   role = 'button',
-  value,
   hasChevron = false,
   isLoading = false,
   ...rowProps
@@ -32,11 +29,6 @@ export function ButtonRow({
       className="active:bg-control"
     >
       <SettingRow {...rowProps}>
-        {value !== undefined && (
-          <Text color="muted" className="shrink">
-            {value}
-          </Text>
-        )}
         {isLoading && <Spinner color="muted" />}
         {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
       </SettingRow>

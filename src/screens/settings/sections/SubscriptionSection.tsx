@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   manageRequested,
@@ -15,10 +15,14 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { TEXT_SAFE_GRADIENTS } from '../../../theme/gradients';
 
+/** With less room for the text, the button moves under it. */
+const MIN_TEXT_WIDTH = 128;
+
 export function SubscriptionSection(): React.JSX.Element {
   const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const entitlement = useSelector(selectEntitlement);
   const action = entitlement.isPro
     ? {
@@ -34,7 +38,10 @@ export function SubscriptionSection(): React.JSX.Element {
       colors={TEXT_SAFE_GRADIENTS.dramatic}
       className="flex-row flex-wrap items-center gap-3 rounded-card p-4"
     >
-      <View className="grow basis-36 gap-0.5">
+      <View
+        className="shrink grow gap-0.5"
+        style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
+      >
         <View className="flex-row items-center gap-2">
           <Icon icon={Crown} color="white" />
           <Text
