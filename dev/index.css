@@ -46,3 +46,13 @@ body,
 filter {
   color-interpolation-filters: sRGB;
 }
+
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* On a phone, a placeholder takes the layout's direction. */
+:placeholder-shown {
+  direction: inherit;
+}

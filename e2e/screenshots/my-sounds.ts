@@ -1,6 +1,8 @@
+import type { Page } from '@playwright/test';
 import { encodeRecord } from '../../src/storage/record-format';
 import { createUserSoundRecord } from '../../test/fixtures/user-sounds';
-import { expect, test } from '../support/test';
+import type { AppDriver } from '../support/app-driver';
+import { expect, test, TRANSIENT } from '../support/test';
 
 const SOUNDS = [
   createUserSoundRecord({ id: '1', durationMs: 5000 }),
@@ -29,14 +31,7 @@ const SOUNDS = [
   createdAt: `2027-01-0${9 - index}T10:00:00.000Z`,
 }));
 
-test('my sounds, empty', async ({ app, page, saveScreenshot }) => {
-  await app.launchToHome();
-  await page.getByRole('tab', { name: 'My sounds' }).click();
-  await expect(app.getButton('Write your first line')).toBeVisible();
-  await saveScreenshot('my-sounds-empty');
-});
-
-test('my sounds', async ({ app, page, saveScreenshot }) => {
+async function launchWithSounds(app: AppDriver, page: Page) {
   await page.addInitScript(
     records =>
       records.forEach(([key, text]) => localStorage.setItem(key, text)),
@@ -45,6 +40,17 @@ test('my sounds', async ({ app, page, saveScreenshot }) => {
   await app.launchToHome({ pro: '1' });
   await page.getByRole('tab', { name: 'My sounds' }).click();
   await expect(page.getByText('80 lines left')).toBeVisible();
+}
+
+test('my sounds, empty', async ({ app, page, saveScreenshot }) => {
+  await app.launchToHome();
+  await page.getByRole('tab', { name: 'My sounds' }).click();
+  await expect(app.getButton('Write your first line')).toBeVisible();
+  await saveScreenshot('my-sounds-empty');
+});
+
+test('my sounds', async ({ app, page, saveScreenshot }) => {
+  await launchWithSounds(app, page);
   await saveScreenshot('my-sounds');
 
   await app.setSwitch('pro', '0');
@@ -52,14 +58,7 @@ test('my sounds', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('my-sounds-lapsed');
   await app.setSwitch('pro', '1');
 
-  const { y } = (await page.getByText('Roommate court').boundingBox())!;
-  await page.mouse.move(200, y + 10);
-  await page.mouse.down();
-  await page.mouse.move(20, y + 10, { steps: 10 });
-  await page.mouse.up();
-  await app.getButton('Delete').hover();
-  await saveScreenshot('my-sounds-swipe');
-
+  await app.pressButton('More for Roommate court');
   await app.pressButton('Delete');
   await app.getButton('Delete sound').hover();
   await saveScreenshot('my-sounds-delete');
@@ -75,3 +74,24 @@ test('my sounds', async ({ app, page, saveScreenshot }) => {
   await app.getButton('Save').hover();
   await saveScreenshot('my-sounds-rename');
 });
+
+// A row keeps the offset and the side that it was swiped to, so each variant swipes anew.
+test(
+  'my sounds, swiped',
+  TRANSIENT,
+  async ({ app, page, saveScreenshot, screenshotVariants: [{ language }] }) => {
+    await launchWithSounds(app, page);
+    await app.setSwitch('language', language);
+    const row = page.getByText('Roommate court');
+    await row.hover();
+    const { x, y, width } = (await row.boundingBox())!;
+    await page.mouse.down();
+    await page.mouse.move(
+      x + width / 2 + (language === 'ar' ? 120 : -120),
+      y + 10,
+      { steps: 10 },
+    );
+    await page.mouse.up();
+    await saveScreenshot('my-sounds-swipe');
+  },
+);

@@ -31,7 +31,7 @@ test('voice studio', async ({ app, page, saveScreenshot }) => {
 
   await app.pressButton('Ideas');
   await expect(app.getButton('Three more')).toBeEnabled();
-  await app.getButton('Three more').hover();
+  await expect(app.getButton('Three more')).toBeInViewport({ ratio: 1 });
   await saveScreenshot('voice-studio-ideas');
   await page.getByRole('dialog').getByRole('button').first().click();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -588,7 +588,6 @@ export const ar: Translation<
     stopMessage: 'ستجد كلماتك هنا عند عودتك.',
     stop: 'إيقاف ومغادرة',
     previewTitle: 'استمع إلى النتيجة',
-    playbackFailed: 'تعذّر تشغيل هذا الصوت. حاول مجددًا.',
     dub: 'حفظ ودبلجة',
     save: 'حفظ في أصواتي',
     saved: 'تم الحفظ في أصواتي',

@@ -598,7 +598,6 @@ export const de: Translation<'one' | 'other'> = {
     stopMessage: 'Dein Text ist noch da, wenn du zurückkommst.',
     stop: 'Stoppen und verlassen',
     previewTitle: 'Hör mal rein',
-    playbackFailed: 'Der Sound ließ sich nicht abspielen. Versuch’s noch mal.',
     dub: 'Speichern und dubben',
     save: 'Sound speichern',
     saved: 'Unter „Eigene“ gespeichert',

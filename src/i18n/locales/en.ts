@@ -578,7 +578,6 @@ export const en = {
     stopMessage: 'Your words will be here when you come back.',
     stop: 'Stop and leave',
     previewTitle: 'Listen back',
-    playbackFailed: 'This sound couldn’t be played. Try again.',
     dub: 'Save and dub',
     save: 'Save to My sounds',
     saved: 'Saved to My sounds',

@@ -588,7 +588,6 @@ export const es: Translation<'one' | 'many' | 'other'> = {
     stopMessage: 'Tu texto seguirá aquí cuando vuelvas.',
     stop: 'Parar y salir',
     previewTitle: 'Escúchalo',
-    playbackFailed: 'No se pudo reproducir este sonido. Prueba otra vez.',
     dub: 'Guardar y doblar',
     save: 'Guardar en Mis sonidos',
     saved: 'Guardado en Mis sonidos',

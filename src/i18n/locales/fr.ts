@@ -593,7 +593,6 @@ export const fr: Translation<'one' | 'many' | 'other'> = {
     stopMessage: 'Ton texte sera là à ton retour.',
     stop: 'Arrêter et quitter',
     previewTitle: 'Écoute le résultat',
-    playbackFailed: 'Impossible de lire ce son. Réessaie.',
     dub: 'Garder et doubler',
     save: 'Ajouter à Mes sons',
     saved: 'Ajouté à Mes sons',

@@ -571,7 +571,6 @@ export const hi: Translation<'one' | 'other'> = {
     stopMessage: 'लौटने पर आपके शब्द यहीं मिलेंगे।',
     stop: 'रोकें और जाएँ',
     previewTitle: 'सुनकर देखें',
-    playbackFailed: 'यह साउंड नहीं चला। फिर कोशिश करें।',
     dub: 'सेव करके डब करें',
     save: 'मेरे साउंड में सेव करें',
     saved: 'मेरे साउंड में सेव हुआ',

@@ -566,7 +566,6 @@ export const id: Translation<'other'> = {
     stopMessage: 'Teksmu masih ada saat kamu kembali.',
     stop: 'Berhenti dan keluar',
     previewTitle: 'Dengarkan dulu',
-    playbackFailed: 'Sound ini gagal diputar. Coba lagi.',
     dub: 'Simpan dan dub',
     save: 'Simpan ke Sound-ku',
     saved: 'Tersimpan di Sound-ku',

@@ -564,7 +564,6 @@ export const ja: Translation<'other'> = {
     stopMessage: '入力した内容は戻ったときも残っています。',
     stop: 'やめて戻る',
     previewTitle: '聞いてみよう',
-    playbackFailed: 'サウンドを再生できませんでした。もう一度試してね。',
     dub: '保存して口パク',
     save: 'マイサウンドに保存',
     saved: 'マイサウンドに保存しました',

@@ -565,7 +565,6 @@ export const ko: Translation<'other'> = {
     stopMessage: '돌아와도 입력한 내용은 그대로 있어요.',
     stop: '멈추고 나가기',
     previewTitle: '들어 보기',
-    playbackFailed: '사운드를 재생하지 못했어요. 다시 시도해 주세요.',
     dub: '저장하고 더빙',
     save: '내 사운드에 저장',
     saved: '내 사운드에 저장했어요',

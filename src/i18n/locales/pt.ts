@@ -588,7 +588,6 @@ export const pt: Translation<'one' | 'many' | 'other'> = {
     stopMessage: 'Seu texto vai estar aqui quando você voltar.',
     stop: 'Parar e sair',
     previewTitle: 'Ouça como ficou',
-    playbackFailed: 'Não deu para tocar este som. Tente de novo.',
     dub: 'Salvar e dublar',
     save: 'Salvar em Meus sons',
     saved: 'Salvo em Meus sons',

@@ -573,7 +573,6 @@ export const tr: Translation<'one' | 'other'> = {
     stopMessage: 'Döndüğünde sözlerin burada olacak.',
     stop: 'Durdur ve çık',
     previewTitle: 'Bir dinle',
-    playbackFailed: 'Bu ses çalınamadı. Tekrar dene.',
     dub: 'Kaydet ve dublaj yap',
     save: 'Seslerim’e kaydet',
     saved: 'Seslerim’e kaydedildi',

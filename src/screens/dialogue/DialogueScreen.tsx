@@ -36,7 +36,7 @@ export function DialogueScreen(): React.JSX.Element {
 
   return (
     <ScriptScreen title={t('voice.dialogueTitle')} script={script}>
-      <View className="mb-4 flex-row gap-2">
+      <View className="mb-4 flex-row flex-wrap gap-2">
         {SPEAKERS.map(speaker => (
           <SpeakerVoicePicker
             key={speaker}

@@ -1,5 +1,5 @@
-import { useScrollToTop } from '@react-navigation/native';
-import React, { useRef, useState } from 'react';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import React, { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -29,6 +29,7 @@ export function MySoundsScreen(): React.JSX.Element {
   const openRowRef = useRef<SwipeableMethods>(null);
   const listRef = useRef<FlatList<UserSound>>(null);
   useScrollToTop(listRef);
+  useFocusEffect(useCallback(() => () => openRowRef.current?.close(), []));
 
   function renderRow({
     item: sound,

@@ -56,9 +56,10 @@ export function GeneratedSoundPreview({
           />
         }
       />
-      <ScrollView contentContainerClassName="grow px-5 pt-4">
-        <VoicePortraits script={script} />
-        <PreviewPlayer draft={draft} />
+      <ScrollView contentContainerClassName="grow px-5">
+        <PreviewPlayer draft={draft}>
+          <VoicePortraits script={script} />
+        </PreviewPlayer>
       </ScrollView>
       <View className="gap-2 px-5 pt-4">
         <Button

@@ -32,25 +32,23 @@ export function GenerationProgress({
   return (
     <>
       <ScreenHeader title={title} />
-      <ScrollView contentContainerClassName="grow px-5 pt-4">
+      <ScrollView contentContainerClassName="grow items-center justify-center gap-5 px-5 pb-24">
         <VoicePortraits script={script} />
-        <View className="grow items-center justify-center gap-4 pb-32 pt-6">
-          <View className="w-40">
-            <Skeleton>
-              <Waveform
-                peaks={PLACEHOLDER_PEAKS}
-                height={56}
-                color="primary-text"
-              />
-            </Skeleton>
-          </View>
-          <Text variant="subtitle" className="text-center">
-            {t('voice.generating')}
-          </Text>
-          <Text color="muted" numberOfLines={3} className="text-center">
-            {script.turns[0].text.trim()}
-          </Text>
+        <View className="w-40">
+          <Skeleton>
+            <Waveform
+              peaks={PLACEHOLDER_PEAKS}
+              height={56}
+              color="primary-text"
+            />
+          </Skeleton>
         </View>
+        <Text variant="subtitle" className="text-center">
+          {t('voice.generating')}
+        </Text>
+        <Text color="muted" numberOfLines={3} className="text-center">
+          {script.turns[0].text.trim()}
+        </Text>
       </ScrollView>
       <ActionSheet
         isOpen={blockedAction !== null}

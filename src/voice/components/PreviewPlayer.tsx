@@ -15,17 +15,20 @@ import type { UserSoundDraft } from '../../user-sounds/user-sound';
 
 interface PreviewPlayerProps {
   draft: UserSoundDraft;
+  /** Shown above the words. */
+  children: React.ReactNode;
 }
 
 /** Plays a generated sound at once, with its words on the teleprompter. */
 export function PreviewPlayer({
   draft: { temporaryPath, durationMs, transcript, waveformPeaks },
+  children,
 }: PreviewPlayerProps): React.JSX.Element {
   const { t } = useTranslation();
   const { player, status, positionMs, play, pause, seek } = useSoundPlayback({
     path: temporaryPath,
     durationMs,
-    onError: () => showToast('error', t('voice.playbackFailed')),
+    onError: () => showToast('error', t('sound.playbackFailed')),
   });
   const isPlaying = status === 'playing';
 
@@ -34,7 +37,8 @@ export function PreviewPlayer({
   return (
     <>
       {player}
-      <View className="-mx-5 grow justify-center py-2">
+      <View className="-mx-5 grow justify-center gap-2 py-2">
+        {children}
         <Teleprompter
           transcript={transcript}
           waveformPeaks={waveformPeaks}

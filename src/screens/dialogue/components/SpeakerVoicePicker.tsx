@@ -23,13 +23,13 @@ export function SpeakerVoicePicker({
     <OptionPicker
       label={t('voice.speakerVoice', { speaker, voice })}
       sheetTitle={t('voice.speakerVoiceTitle', { speaker })}
-      className="min-h-14 flex-1 rounded-card bg-card"
+      className="min-h-14 min-w-[45%] grow rounded-card bg-card"
       Options={VoiceGrid}
       selectedId={voiceId}
       onSelect={onSelect}
     >
       <SpeakerBadge speaker={speaker} size={22} />
-      <Text variant="strong" numberOfLines={1} className="flex-1">
+      <Text variant="strong" className="shrink grow">
         {voice}
       </Text>
     </OptionPicker>

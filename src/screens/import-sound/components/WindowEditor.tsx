@@ -45,16 +45,15 @@ export function WindowEditor({
     : formatDuration(window.durationMs);
   const valueText = t('importSound.windowValue', { start, end });
 
-  const renderStepButton = (stepMs: number): React.ReactNode =>
-    isMovable && (
-      <StepButton
-        key={stepMs}
-        stepMs={stepMs}
-        valueText={valueText}
-        isDisabled={window.startMs === (stepMs < 0 ? 0 : maxStartMs)}
-        onPress={() => onMove(window.startMs + stepMs)}
-      />
-    );
+  const renderStepButton = (stepMs: number): React.JSX.Element => (
+    <StepButton
+      key={stepMs}
+      stepMs={stepMs}
+      valueText={valueText}
+      isDisabled={window.startMs === (stepMs < 0 ? 0 : maxStartMs)}
+      onPress={() => onMove(window.startMs + stepMs)}
+    />
+  );
 
   return (
     <View className="grow justify-center pt-5">
@@ -71,12 +70,19 @@ export function WindowEditor({
         {t(isMovable ? 'importSound.dragHint' : 'importSound.wholeFileHint')}
       </Text>
       {isMovable && (
-        <WindowSlider
-          source={source}
-          window={window}
-          valueText={valueText}
-          onMove={onMove}
-        />
+        <>
+          <WindowSlider
+            source={source}
+            window={window}
+            valueText={valueText}
+            onMove={onMove}
+          />
+          <LeftToRightView className="mt-1 flex-row items-center gap-1 px-4">
+            {[-COARSE_STEP_MS, -FINE_STEP_MS].map(renderStepButton)}
+            {previewButton}
+            {[FINE_STEP_MS, COARSE_STEP_MS].map(renderStepButton)}
+          </LeftToRightView>
+        </>
       )}
       <Card className="mt-4 gap-2 px-4 py-3">
         {isMovable && (
@@ -89,11 +95,7 @@ export function WindowEditor({
           height={isMovable ? 40 : 104}
           onMove={onMove}
         />
-        <LeftToRightView className="flex-row items-center justify-center gap-1">
-          {[-COARSE_STEP_MS, -FINE_STEP_MS].map(renderStepButton)}
-          {previewButton}
-          {[FINE_STEP_MS, COARSE_STEP_MS].map(renderStepButton)}
-        </LeftToRightView>
+        {!isMovable && <View className="items-center">{previewButton}</View>}
       </Card>
     </View>
   );

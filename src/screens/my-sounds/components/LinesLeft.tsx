@@ -9,7 +9,7 @@ export function LinesLeft(): React.JSX.Element | null {
   const quota = useQuota();
   return (
     quota && (
-      <Text variant="detail" color="muted" className="max-w-[35%]">
+      <Text variant="detail" color="muted" className="max-w-[45%] text-right">
         {t('mySounds.linesLeft', { count: quota.remainingCount })}
       </Text>
     )
