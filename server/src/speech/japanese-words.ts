@@ -26,8 +26,7 @@ export async function splitJapaneseWords(text: string): Promise<WordReading[]> {
     minThreads: 1,
     maxThreads: 1,
   });
-  // Kuromoji miscounts surrogate pairs and fails on NUL. Spaces keep the offsets.
-  const tokens = await tokenizer.run(text.replace(/[\ud800-\udfff\0]/g, ' '));
+  const tokens = await tokenizer.run(toTokenizerInput(text));
 
   const words: WordReading[] = [];
   let offset = 0;
@@ -46,6 +45,16 @@ export async function splitJapaneseWords(text: string): Promise<WordReading[]> {
   return words;
 }
 
+/**
+ * Kuromoji miscounts surrogate pairs, fails on NUL, and reads full-width digits
+ * one by one. Each replacement has the same length, which keeps the offsets.
+ */
+function toTokenizerInput(text: string): string {
+  return text
+    .replace(/[\ud800-\udfff\0]/g, ' ')
+    .replace(/[０-９]/g, digit => digit.normalize('NFKC'));
+}
+
 function continuesWord(
   word: WordReading,
   token: IpadicFeatures,
@@ -55,7 +64,7 @@ function continuesWord(
   if (!hasLetterOrDigit(tokenText)) {
     return !/^[「『（]/.test(tokenText);
   }
-  if (/\d[.,:]?$/.test(word.text) && /^\d/.test(tokenText)) {
+  if (/\d[.,:]?$/.test(word.text.normalize('NFKC')) && /^\d/.test(tokenText)) {
     return true;
   }
   if (/[\s、。！？]$/.test(word.text)) {

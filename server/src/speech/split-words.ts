@@ -13,6 +13,9 @@ export interface TextWord {
 /** A bracket or quotation mark that belongs to the next word. */
 const OPENING_MARK = /^[\p{Ps}«¿¡]/u;
 
+/** The end of any whitespace, except a thousands separator, as in `1 000`. */
+const WORD_BOUNDARY = /(?<=\s)(?=\S)(?!(?<=\b\d{1,3}\p{Zs})\d{3}\b)/u;
+
 /**
  * Splits `text` into words that can be spoken and whose texts concatenate to
  * `text`. Returns no words if there is nothing to say.
@@ -60,9 +63,7 @@ async function splitRun({ text, language }: ScriptRun): Promise<WordReading[]> {
   if (language === 'ja') {
     return splitJapaneseWords(text);
   }
-  return text
-    .split(/(?<=\s)(?=\S)/)
-    .map(word => ({ text: word, reading: word }));
+  return text.split(WORD_BOUNDARY).map(word => ({ text: word, reading: word }));
 }
 
 function getSpokenText({ reading }: WordReading, language: Language): string {

@@ -1,12 +1,21 @@
 import type { Language } from '../catalog/sound-schema.js';
+import { spellCurrencySigns } from './currency-names.js';
 import { getLetterLanguage } from './script-runs.js';
 
-const EMOJI = /[\p{Extended_Pictographic}\p{Variation_Selector}\p{Me}]/gu;
+/** Includes the heart emoticon, `<3`. */
+const EMOJI =
+  /[\p{Extended_Pictographic}\p{Variation_Selector}\p{Me}]|<3+(?!\d)/gu;
 const PUNCTUATION_EQUIVALENTS: [RegExp, string][] = [
   [/[’‘ʼ]/g, "'"],
   [/[、،؛—–]/g, ', '],
   [/[。।॥]/g, '. '],
   [/؟/g, '?'],
+  [/٪/g, '%'],
+  [/٫/g, '.'],
+  [/٬/g, ''],
+  // A slash is spoken only between single digits, as a fraction.
+  [/(?<!\b\d)\/|\/(?!\d\b)/g, ' '],
+  [/⁄/g, '/'],
   // eSpeak decodes entities, such as `&lt;`.
   [/&/g, ' & '],
   [/([!?.,])[!?.,]+/g, '$1 '],
@@ -14,7 +23,7 @@ const PUNCTUATION_EQUIVALENTS: [RegExp, string][] = [
 /** The code points of zero in Arabic, Persian and Devanagari digits. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966];
 /** Excludes `<`, `[` and control characters, which start eSpeak commands. */
-const ALLOWED_NON_LETTER = /[\p{M}0-9.,!?:;'%$€£&+=@-]/u;
+const ALLOWED_NON_LETTER = /[\p{M}0-9.,!?:;'%$€£&+=@/-]/u;
 /** Letters that Unicode does not decompose to ASCII. */
 const ASCII_EQUIVALENTS: Record<string, string> = {
   ß: 'ss',
@@ -35,10 +44,12 @@ export function toSpokenText(text: string, language: Language): string {
     text
       .replace(EMOJI, ' ')
       .replace(/[\p{Cf}ـ]/gu, '')
+      // NFKC would turn `1½` into `11⁄2` and `5²` into `52`.
+      .replace(/\p{No}/gu, ' $& ')
       .normalize('NFKC')
       .replace(/\p{Nd}/gu, toAsciiDigit),
   );
-  const spokenText = [...normalizedText]
+  const spokenText = [...spellCurrencySigns(normalizedText, language)]
     .map(character =>
       ALLOWED_NON_LETTER.test(character) ||
       getLetterLanguage(character, language) === language
@@ -65,9 +76,6 @@ function toAsciiDigit(digit: string): string {
 /** Flite reads only ASCII. */
 function toAscii(text: string): string {
   return text
-    .replace(/£([\d.,]*\d)/g, '$1 pounds')
-    .replace(/€([\d.,]*\d)/g, '$1 euros')
-    .replace(/€/g, ' euros')
     .normalize('NFD')
     .replace(
       /[^ -~]/gu,

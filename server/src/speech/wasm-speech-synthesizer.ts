@@ -15,6 +15,8 @@ import { splitWords } from './split-words.js';
 const SAMPLE_RATE = 24000;
 /** 600 characters of Japanese in the slowest voice and mood last about 150 s. */
 const MAX_SPOKEN_MS = 200_000;
+/** Takes about MAX_SPOKEN_MS to say. Ligatures, such as U+FDFA, expand a text up to 18 times. */
+const MAX_SPOKEN_TEXT_LENGTH = 2500;
 
 /**
  * Synthesizes with Flite, eSpeak NG and FFmpeg, which load on first use. It
@@ -22,10 +24,18 @@ const MAX_SPOKEN_MS = 200_000;
  */
 export const wasmSpeechSynthesizer: SpeechSynthesizer = {
   async synthesize(turns) {
+    const wordsByTurn = await Promise.all(
+      turns.map(turn => splitWords(turn.text, turn.language)),
+    );
+    const spokenTexts = wordsByTurn.flat().map(word => word.spokenText);
+    if (spokenTexts.join(' ').length > MAX_SPOKEN_TEXT_LENGTH) {
+      throw new SpeechTooLongError(MAX_SPOKEN_MS);
+    }
+
     const lines = [];
     let spokenMs = 0;
     for (const [turnIndex, turn] of turns.entries()) {
-      const words = await splitWords(turn.text, turn.language);
+      const words = wordsByTurn[turnIndex]!;
       const speech = await speakWords(words, turn, SAMPLE_RATE);
       if (!speech) {
         throw new NothingToSayError(turnIndex);

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import type { Language } from '../../src/catalog/sound-schema.js';
-import { NothingToSayError } from '../../src/speech/speech-synthesizer.js';
+import {
+  NothingToSayError,
+  SpeechTooLongError,
+} from '../../src/speech/speech-synthesizer.js';
 import { wasmSpeechSynthesizer } from '../../src/speech/wasm-speech-synthesizer.js';
 import { findOnsetMs } from '../audio/measure-audio.js';
 import { createTurn, synthesizeLine } from './synthesize-line.js';
@@ -56,6 +59,20 @@ describe('a line', () => {
     });
 
     expect(words.filter(word => word.endMs - word.startMs < 1000)).toEqual([]);
+  });
+
+  it('gives a number with thousands separators one duration', async () => {
+    const { words } = await synthesizeLine('1 000 000 merci', {
+      language: 'fr',
+    });
+
+    expect(words.filter(word => word.endMs <= word.startMs)).toEqual([]);
+  });
+
+  it('is refused if its ligatures expand beyond the longest speech', async () => {
+    await expect(synthesizeLine('ﷺ'.repeat(200))).rejects.toThrow(
+      SpeechTooLongError,
+    );
   });
 
   it('reads markup as words instead of executing it', async () => {

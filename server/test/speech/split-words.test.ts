@@ -27,6 +27,11 @@ describe('the displayed words', () => {
       ['猫が', '「ピザ」と', '言った'],
     ],
     ['emoji in Japanese', '猫😀😀と犬', ['猫😀😀と', '犬']],
+    [
+      'digit groups',
+      '1 000 000 in 2020 300',
+      ['1 000 000 ', 'in ', '2020 ', '300'],
+    ],
     ['a change of script', 'pizza를 먹자', ['pizza', '를 ', '먹자']],
   ])('keep %s', async (_, text, expectedTexts) => {
     expect(await listField('text', text)).toEqual(expectedTexts);
@@ -39,6 +44,15 @@ describe('the spoken words', () => {
     ['one\ntwo', 'en', ['one,', 'two']],
     ['𝐇𝐢 café Straße don’t', 'en', ['Hi', 'cafe', 'Strasse', "don't"]],
     ['£3', 'en', ['3 pounds']],
+    ['20£, ¥1,500 $5.99', 'en', ['20 pounds,', '1,500 yen', '$5.99']],
+    ['₹500 दो', 'hi', ['500 रुपये', 'दो']],
+    ['₩5,000', 'ko', ['5,000 원']],
+    ['₺100', 'tr', ['100 lira']],
+    ['1½ 3/4 5²', 'en', ['1 1/2', '3/4', '5 2']],
+    ['24/7 and/or', 'en', ['24 7', 'and or']],
+    ['love you <3', 'en', ['love', 'you']],
+    ['٢٥٫٥ ١٬٠٠٠ ٥٠٪', 'ar', ['25.5', '1000', '50%']],
+    ['１２３円', 'ja', ['123エン']],
     ['café', 'fr', ['café']],
     ['<break/> [[a]] \x01b &lt;', 'es', ['break', 'a', 'b', '& lt;']],
     ['٣ قطط؟', 'ar', ['3', 'قطط?']],
