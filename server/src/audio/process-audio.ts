@@ -12,6 +12,8 @@ export interface MeasuredPcm {
 type FfmpegInput = Omit<FfmpegJob, 'outputOptions'>;
 
 const AAC_BITS_PER_SAMPLE = 2.2;
+/** At lower rates, the encoder's error on transients adds up to 2.3 dB to the peaks of speech. */
+const MIN_AAC_BIT_RATE = 96_000;
 
 /** Applies FFmpeg `filters` and resamples to `sampleRate`. */
 export function filterPcm(
@@ -32,7 +34,10 @@ export function decodeAudio(
 
 /** Encodes AAC-LC in an M4A file that can play while it downloads. */
 export async function encodeM4a(pcm: Pcm): Promise<FfmpegResult['output']> {
-  const bitRate = Math.round(pcm.sampleRate * AAC_BITS_PER_SAMPLE);
+  const bitRate = Math.max(
+    MIN_AAC_BIT_RATE,
+    Math.round(pcm.sampleRate * AAC_BITS_PER_SAMPLE),
+  );
   const { output } = await runFfmpeg({
     ...createRawInput(pcm),
     outputOptions: [
