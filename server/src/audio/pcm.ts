@@ -4,7 +4,7 @@ export interface Pcm {
   sampleRate: number;
 }
 
-export interface PlacedPcm {
+export interface PcmClip {
   pcm: Pcm;
   startMs: number;
 }
@@ -13,7 +13,7 @@ export function getDurationMs(pcm: Pcm): number {
   return (pcm.samples.length / pcm.sampleRate) * 1000;
 }
 
-export function toSampleIndex(positionMs: number, sampleRate: number): number {
+function toSampleIndex(positionMs: number, sampleRate: number): number {
   return Math.round((positionMs / 1000) * sampleRate);
 }
 
@@ -66,7 +66,7 @@ export function applyEnvelope(
 
 /** Sums `clips`, which are all at `sampleRate`. Samples outside 0 to `durationMs` are dropped. */
 export function mixPcm(
-  clips: PlacedPcm[],
+  clips: PcmClip[],
   durationMs: number,
   sampleRate: number,
 ): Pcm {
@@ -81,6 +81,11 @@ export function mixPcm(
   return { samples, sampleRate };
 }
 
+/** An indexed loop is several times faster than `reduce` on a typed array. */
 export function getPeak(samples: Float32Array): number {
-  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+  let peak = 0;
+  for (let index = 0; index < samples.length; index++) {
+    peak = Math.max(peak, Math.abs(samples[index]!));
+  }
+  return peak;
 }

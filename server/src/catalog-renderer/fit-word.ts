@@ -3,13 +3,13 @@ import {
   mixPcm,
   slicePcm,
   type Pcm,
-  type PlacedPcm,
+  type PcmClip,
 } from '../audio/pcm.js';
 import { filterPcm } from '../audio/process-audio.js';
 import { mapWordTimes, type TimedWord } from '../speech/speak-words.js';
 
 export interface FittedWord {
-  clip: PlacedPcm;
+  clip: PcmClip;
   word: TimedWord;
 }
 

@@ -1,4 +1,4 @@
-import { mixPcm, type Pcm, type PlacedPcm } from '../audio/pcm.js';
+import { mixPcm, type Pcm, type PcmClip } from '../audio/pcm.js';
 import type { Cue, Speaker } from '../catalog/sound-schema.js';
 import { mapWordTimes, type Speech, type TimedWord } from './speak-words.js';
 
@@ -16,7 +16,7 @@ export function sequenceSpeech(
   lines: { speech: Speech; pauseMs: number }[],
   sampleRate: number,
 ): SpeechSequence {
-  const clips: PlacedPcm[] = [];
+  const clips: PcmClip[] = [];
   let positionMs = MARGIN_MS;
   const wordsByLine = lines.map(({ speech, pauseMs }) => {
     const startMs = positionMs - speech.words[0]!.startMs;

@@ -1,10 +1,5 @@
 import { normalizeLoudness } from '../audio/master-audio.js';
-import {
-  getDurationMs,
-  mixPcm,
-  type Pcm,
-  type PlacedPcm,
-} from '../audio/pcm.js';
+import { getDurationMs, mixPcm, type Pcm, type PcmClip } from '../audio/pcm.js';
 import { filterPcm, SILENCE_LUFS } from '../audio/process-audio.js';
 import { alignWords, type WordTiming } from './align-words.js';
 import { speakWithEspeak } from './espeak-engine.js';
@@ -76,7 +71,7 @@ async function runEngine(words: TextWord[], voice: Voice): Promise<Speech> {
   const isEnglish = words.every(word => word.language === 'en');
   const speak = isEnglish ? speakWithFlite : speakWithEspeak;
 
-  const clips: PlacedPcm[] = [];
+  const clips: PcmClip[] = [];
   const timedWords: TimedWord[] = [];
   let positionMs = 0;
   for (const group of groupByLanguage(words)) {
