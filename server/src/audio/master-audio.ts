@@ -14,7 +14,7 @@ import {
   type MeasuredPcm,
 } from './process-audio.js';
 
-export const TARGET_LOUDNESS_LUFS = -16;
+const TARGET_LOUDNESS_LUFS = -16;
 const LOUDNESS_TOLERANCE_LU = 0.5;
 const MAX_PASS_COUNT = 6;
 /** Leaves room for the peaks that AAC encoding adds to speech. */

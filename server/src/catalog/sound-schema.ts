@@ -81,7 +81,7 @@ export const waveformPeaksSchema = z
 
 const localizedTitleSchema = z.string().trim().min(1).max(80);
 
-export const soundTitleSchema = z.strictObject({
+const soundTitleSchema = z.strictObject({
   en: localizedTitleSchema,
   fr: localizedTitleSchema,
   es: localizedTitleSchema,
@@ -129,7 +129,7 @@ export const renderedSoundSchema = soundSchema.pick({
 });
 export type RenderedSound = z.infer<typeof renderedSoundSchema>;
 
-export const dailyFeatureSchema = z
+const dailyFeatureSchema = z
   .object({
     date: z.iso.date().describe('A UTC date.'),
     soundId: soundIdSchema,

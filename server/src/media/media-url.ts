@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
 /** URLs are identical throughout an interval, so that a CDN can cache them. */
-export const SIGNING_INTERVAL_SECONDS = 24 * 60 * 60;
+const SIGNING_INTERVAL_SECONDS = 24 * 60 * 60;
 export const URL_LIFETIME_SECONDS = 2 * SIGNING_INTERVAL_SECONDS;
 
 export const AUDIO_EXTENSION = '.m4a';

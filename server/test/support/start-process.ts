@@ -3,9 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { onTestFinished, vi } from 'vitest';
 
-export const SERVER_DIRECTORY = fileURLToPath(
-  new URL('../..', import.meta.url),
-);
+const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 export const SERVER_ENVIRONMENT = {
   HOST: '127.0.0.1',

@@ -1,4 +1,4 @@
-export const STEPS_PER_BEAT = 4;
+const STEPS_PER_BEAT = 4;
 export const STEPS_PER_BAR = 16;
 
 export interface PatternNote {
