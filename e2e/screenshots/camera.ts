@@ -74,7 +74,7 @@ test('camera with low storage', async ({ app, saveScreenshot }) => {
   await saveScreenshot('camera-low-storage');
 });
 
-test('camera downloading', async ({ app, page, saveScreenshot }) => {
+test('camera downloading', TRANSIENT, async ({ app, page, saveScreenshot }) => {
   await page.route('**/media/**', () => {});
   await app.launchToCamera();
   await expect(page.getByText('Downloading the sound…')).toBeVisible();
