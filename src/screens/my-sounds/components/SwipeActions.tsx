@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import React, { useRef, useState } from 'react';
+import React, { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import Swipeable, {
@@ -46,6 +46,13 @@ export function SwipeActions({
   const direction = useDirection();
   const rowRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
+
+  // The actions change sides with the direction, which would leave an open row empty.
+  useEffect(() => {
+    if (openRowRef.current === rowRef.current) {
+      rowRef.current?.close();
+    }
+  }, [direction, openRowRef]);
 
   const renderActions = (): React.JSX.Element => (
     <DirectionView
