@@ -4,7 +4,6 @@ type Schemas = components['schemas'];
 
 export type Cue = Schemas['Cue'];
 export type CueWord = Schemas['CueWord'];
-export type DailyFeature = Schemas['DailyFeature'];
 export type Manifest = Schemas['Manifest'];
 export type Sound = Schemas['Sound'];
 export type SoundCategory = Sound['category'];
