@@ -32,7 +32,7 @@ export const BrowseRow = memo(function BrowseRowView({
       onTogglePreview={() => onTogglePreview(sound)}
       onPress={() => navigation.navigate('SoundDetail', { soundId: sound.id })}
       trailing={
-        <View className="-me-2.5">
+        <View className="-me-3">
           <FavoriteButton sound={sound} variant="plain" />
         </View>
       }

@@ -55,7 +55,7 @@ export function SoundRow({
         role="button"
         aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={onPress}
-        className="min-h-[72px] flex-1 flex-row items-center gap-1 py-2 ps-3.5 active:opacity-70"
+        className="min-h-[72px] flex-1 flex-row items-center gap-1 py-2 ps-3 active:opacity-70"
       >
         <View className="flex-1 items-start">
           <Text
