@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
 import { Gradient } from '../../../components/Gradient';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { ComposeProgress } from '../../../dubs/components/ComposeProgress';
 import { useDub } from '../../../dubs/dub-hooks';
@@ -89,10 +90,10 @@ export const DubTile = React.memo(function DubTileContent({
       {dub.status === 'failed' && (
         <View className="absolute top-[20%] items-center gap-2 self-center">
           <Icon icon={TriangleAlert} color="white" />
-          <Button
+          <IconButton
+            icon={RotateCw}
             label={t('common.retry')}
             variant="white"
-            size="small"
             onPress={() => dispatch(composeRequested({ dubId }))}
           />
         </View>
