@@ -73,7 +73,8 @@ function* requestSound(
     case 'nothing_to_say':
       return { status: 'nothing_to_say', turnIndex: error.turnIndex };
     case 'rate_limited':
-      return { status: 'rate_limited' };
+    case 'speech_too_long':
+      return { status: error.code };
     default:
       return { status: 'failed' };
   }

@@ -9,7 +9,15 @@ import {
 } from './scripts-slice';
 
 export type GenerationState =
-  | { status: 'idle' | 'generating' | 'failed' | 'rate_limited' | 'not_stored' }
+  | {
+      status:
+        | 'idle'
+        | 'generating'
+        | 'failed'
+        | 'rate_limited'
+        | 'speech_too_long'
+        | 'not_stored';
+    }
   | { status: 'nothing_to_say'; turnIndex: number }
   | { status: 'generated'; draft: UserSoundDraft };
 

@@ -43,6 +43,13 @@ export function useGenerationNotice(
   if (!isOnline) {
     return { icon: WifiOff, message: t('voice.offline'), canRetry: false };
   }
+  if (status === 'speech_too_long') {
+    return {
+      icon: CircleAlert,
+      message: t('voice.speechTooLong'),
+      canRetry: false,
+    };
+  }
   // A retry of a request that was charged is free, so it precedes the quota check.
   if (isFailure(status)) {
     return {

@@ -590,6 +590,7 @@ export const de: Translation<'one' | 'other'> = {
       'Nicht genug Sprüche (du brauchst {{cost, number}}, hast aber {{remaining, number}}). Neue gibt’s am {{date}}.',
     failed:
       'Das hat nicht geklappt. Dein Text ist noch da, und ein neuer Versuch kostet nichts extra.',
+    speechTooLong: 'Das dauert gesprochen zu lange. Kürze es etwas.',
     rateLimited:
       'Das war viel auf einmal. Warte eine Minute und versuch’s noch mal.',
     notStored:

@@ -571,6 +571,7 @@ export const en = {
       'Not enough lines left (needs {{cost, number}}, you have {{remaining, number}}). They reset on {{date}}.',
     failed:
       'That didn’t work. Your words are still here, and trying again costs no extra lines.',
+    speechTooLong: 'That would take too long to say. Shorten it a little.',
     rateLimited: 'That’s a lot at once. Wait a minute and try again.',
     notStored:
       'There’s no room for this sound. Free up some space and try again.',

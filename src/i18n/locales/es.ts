@@ -581,6 +581,7 @@ export const es: Translation<'one' | 'many' | 'other'> = {
       'No te quedan suficientes frases (necesitas {{cost, number}} y tienes {{remaining, number}}). Se renuevan el {{date}}.',
     failed:
       'No funcionó. Tu texto sigue aquí y reintentarlo no gasta más frases.',
+    speechTooLong: 'Tardaría demasiado en decirse. Acórtalo un poco.',
     rateLimited: 'Son muchas de golpe. Espera un minuto y prueba otra vez.',
     notStored:
       'No hay espacio para este sonido. Libera un poco y prueba otra vez.',

@@ -587,6 +587,7 @@ export const fr: Translation<'one' | 'many' | 'other'> = {
       'Pas assez de répliques (il en faut {{cost, number}}, tu en as {{remaining, number}}). Elles reviennent le {{date}}.',
     failed:
       'Ça n’a pas marché. Ton texte est toujours là, et réessayer ne coûte aucune réplique en plus.',
+    speechTooLong: 'Ce serait trop long à dire. Raccourcis un peu.',
     rateLimited: 'Ça fait beaucoup d’un coup. Attends une minute et réessaie.',
     notStored: 'Plus de place pour ce son. Libère de l’espace et réessaie.',
     stopTitle: 'Arrêter la génération\u00a0?',

@@ -559,6 +559,7 @@ export const id: Translation<'other'> = {
       'Sisa kalimat tidak cukup (butuh {{cost, number}}, kamu punya {{remaining, number}}). Terisi lagi pada {{date}}.',
     failed:
       'Belum berhasil. Teksmu masih ada, dan mencoba lagi tidak memakai jatah tambahan.',
+    speechTooLong: 'Terlalu lama untuk diucapkan. Persingkat sedikit.',
     rateLimited: 'Terlalu banyak sekaligus. Tunggu semenit lalu coba lagi.',
     notStored:
       'Tidak ada ruang untuk sound ini. Kosongkan ruang lalu coba lagi.',

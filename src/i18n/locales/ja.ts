@@ -557,6 +557,7 @@ export const ja: Translation<'other'> = {
       'セリフが足りません（必要：{{cost, number}}、残り：{{remaining, number}}）。{{date}}にリセットされます。',
     failed:
       'うまくいきませんでした。入力は残っていて、やり直してもセリフは余分に減りません。',
+    speechTooLong: '読み上げると長すぎるよ。少し短くしてね。',
     rateLimited: '一度に多すぎたみたい。1分待ってから試してね。',
     notStored:
       'サウンドを保存する容量がありません。容量を空けてもう一度試してね。',

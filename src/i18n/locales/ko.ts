@@ -558,6 +558,7 @@ export const ko: Translation<'other'> = {
       '남은 대사가 부족해요({{cost, number}}개 필요, {{remaining, number}}개 남음). {{date}}에 초기화돼요.',
     failed:
       '만들지 못했어요. 입력한 내용은 그대로 있고, 다시 해도 대사가 더 차감되지 않아요.',
+    speechTooLong: '읽기에 너무 길어요. 조금 줄여 주세요.',
     rateLimited: '한 번에 너무 많아요. 1분 뒤에 다시 시도해 주세요.',
     notStored:
       '사운드를 저장할 공간이 없어요. 공간을 비우고 다시 시도해 주세요.',

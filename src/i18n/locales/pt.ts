@@ -581,6 +581,7 @@ export const pt: Translation<'one' | 'many' | 'other'> = {
       'Falas insuficientes (precisa de {{cost, number}}, você tem {{remaining, number}}). Elas renovam em {{date}}.',
     failed:
       'Não deu certo. Seu texto continua aqui, e tentar de novo não gasta mais falas.',
+    speechTooLong: 'Isso demoraria demais para falar. Encurte um pouco.',
     rateLimited:
       'Foi muita coisa de uma vez. Espere um minuto e tente de novo.',
     notStored: 'Não há espaço para este som. Libere um pouco e tente de novo.',

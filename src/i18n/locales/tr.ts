@@ -567,6 +567,7 @@ export const tr: Translation<'one' | 'other'> = {
       'Yeterli repliğin yok (gereken {{cost, number}}, kalan {{remaining, number}}). {{date}} tarihinde yenilenir.',
     failed:
       'Olmadı. Sözlerin hâlâ burada, tekrar denemek fazladan replik harcamaz.',
+    speechTooLong: 'Bunu söylemek çok uzun sürer. Biraz kısalt.',
     rateLimited: 'Bir anda çok oldu. Bir dakika bekleyip tekrar dene.',
     notStored: 'Bu ses için yer yok. Biraz yer açıp tekrar dene.',
     stopTitle: 'Oluşturma durdurulsun mu?',

@@ -44,6 +44,17 @@ describe('a running generation', () => {
 });
 
 describe('a failed generation', () => {
+  it('asks for a shorter text, and offers no retry, when the speech is too long', async () => {
+    const { network } = await openWithLine();
+    network.routes['POST /voice/line'] = () =>
+      Response.json({ code: 'speech_too_long' }, { status: 422 });
+
+    await press('Generate');
+
+    expect(screen.getByText(/too long to say/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
   it('offers Try again with the text kept after 15 s without a response', async () => {
     const { network } = await openWithLine();
     network.routes['POST /voice/line'] = () => new Promise(() => {});
