@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ColorToken } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -12,12 +13,14 @@ interface BannerProps {
   className?: string;
 }
 
+/** A notice, which a screen reader announces when it appears. */
 export function Banner({
   icon,
   message,
   iconColor,
   className = '',
 }: BannerProps): React.JSX.Element {
+  useAnnouncement(message);
   return (
     <View
       role="alert"

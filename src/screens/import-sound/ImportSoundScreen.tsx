@@ -29,7 +29,8 @@ export function ImportSoundScreen(): React.JSX.Element {
   );
   const isLoading = progress !== null;
   const errorTitle = errorCode && t(`importSound.errors.${errorCode}.title`);
-  useAnnouncement(errorTitle);
+  // With a source, the Banner announces the error.
+  useAnnouncement(source ? null : errorTitle);
 
   return (
     <Screen>

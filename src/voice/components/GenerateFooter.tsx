@@ -8,7 +8,6 @@ import { useProGate } from '../../billing/use-pro-gate';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/use-announcement';
 import { generationRequested } from '../generation-slice';
 import { isScriptTooLong, type Script } from '../script';
 import { useGenerationNotice } from '../use-generation-notice';
@@ -26,7 +25,6 @@ export function GenerateFooter({
   const runWithPro = useProGate();
   const quota = useQuota();
   const notice = useGenerationNotice(script, quota);
-  useAnnouncement(notice?.message);
 
   function describeCost(): string {
     const cost = script.turns.length;

@@ -3,7 +3,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
-import { useAnnouncement } from '../../../components/use-announcement';
 
 const ICONS = {
   pending: { icon: Hourglass, iconColor: 'pro' },
@@ -19,6 +18,5 @@ export function PurchaseNotice({
 }: PurchaseNoticeProps): React.JSX.Element {
   const { t } = useTranslation();
   const message = t(`paywall.${status}`);
-  useAnnouncement(message);
   return <Banner {...ICONS[status]} message={message} />;
 }

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { useAnnouncement } from '../../../components/use-announcement';
 import { useServices } from '../../../services/services-context';
 
 export function BlockedNotice(): React.JSX.Element {
   const { t } = useTranslation();
   const { device } = useServices();
   const message = t('settings.reminder.blocked');
-  useAnnouncement(message);
   return (
     <View className="pb-4 pt-1">
       <Banner icon={BellOff} iconColor="pro" message={message} />

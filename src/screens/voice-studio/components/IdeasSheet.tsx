@@ -10,7 +10,6 @@ import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
-import { useAnnouncement } from '../../../components/use-announcement';
 import { ideasRequested, selectIdeas } from '../../../voice/ideas-slice';
 
 const IDEA_CLASSES =
@@ -32,9 +31,6 @@ export function IdeasSheet({
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { status, lines } = useSelector(selectIdeas);
-  useAnnouncement(
-    isOpen && status === 'failed' ? t('voice.ideasFailed') : null,
-  );
 
   function selectLine(line: string): void {
     onClose();
