@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { encodeRecord } from '../../src/storage/record-format';
 import { createUserSoundRecord } from '../../test/fixtures/user-sounds';
 import type { AppDriver } from '../support/app-driver';
+import { seedUserSounds } from '../support/seed-user-sounds';
 import { expect, test, TRANSIENT } from '../support/test';
 
 const SOUNDS = [
@@ -32,11 +32,7 @@ const SOUNDS = [
 }));
 
 async function launchWithSounds(app: AppDriver, page: Page) {
-  await page.addInitScript(
-    records =>
-      records.forEach(([key, text]) => localStorage.setItem(key, text)),
-    SOUNDS.map(sound => [`app:user-sounds/${sound.id}`, encodeRecord(sound)]),
-  );
+  await seedUserSounds(page, SOUNDS);
   await app.launchToHome({ pro: '1' });
   await page.getByRole('tab', { name: 'My sounds' }).click();
   await expect(page.getByText('80 lines left')).toBeVisible();
