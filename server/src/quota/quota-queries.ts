@@ -71,14 +71,12 @@ export function chargeQuota(
       .set(chargedPeriod)
       .where(eq(quotaPeriods.installId, installId));
     if (idempotencyKey) {
-      await transaction
-        .insert(idempotencyKeys)
-        .values({
-          installId,
-          key: idempotencyKey,
-          requestHash,
-          chargedAt: time,
-        });
+      await transaction.insert(idempotencyKeys).values({
+        installId,
+        key: idempotencyKey,
+        requestHash,
+        chargedAt: time,
+      });
     }
     if (signal.aborted) {
       throw new ApiError('request_aborted', 'The client disconnected.');
