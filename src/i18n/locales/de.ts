@@ -218,7 +218,7 @@ export const de: Translation<'one' | 'other'> = {
     unfinished: 'Nicht fertig',
     emptyTitle: 'Hier landet dein erster Dub',
     emptyMessage: 'Wähl einen Sound, spiel mit und behalte die besten Takes.',
-    dubTodaysSound: 'Sound des Tages dubben',
+    dubTodaysSound: 'Tages-Sound dubben',
     save: 'Speichern',
     adjust: 'Anpassen',
     deleteTitle: 'Diesen Dub löschen?',
@@ -511,7 +511,7 @@ export const de: Translation<'one' | 'other'> = {
     positionValue: '{{position}} von {{duration}}',
   },
   uploads: {
-    useGalleryVideo: 'Video aus meiner Galerie nutzen',
+    useGalleryVideo: 'Galerie-Video nutzen',
     chooseSound: 'Sound wählen',
     yourVideo: 'Dein Video · {{duration}}',
     lengthHint:
