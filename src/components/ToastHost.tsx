@@ -33,7 +33,7 @@ function renderToast(
       role="alert"
       accessible
       aria-hidden={!isVisible}
-      className="mx-5 min-h-12 flex-row items-center gap-2.5 rounded-3xl bg-foreground px-4 py-3"
+      className="mx-5 min-h-12 flex-row items-center gap-2.5 rounded-3xl border border-background/30 bg-foreground px-4 py-3"
     >
       <Icon icon={icon} size={18} color="background" />
       <Text variant="label" color="background" className="shrink">
