@@ -2,9 +2,12 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
+/** One write per batch of lines costs much less CPU than one per request. */
+const BATCHED_WRITES = { sync: false, minLength: 4096, periodicFlush: 100 };
+
 export function createLogger(
   level: string,
-  stream: DestinationStream = destination({ sync: false }),
+  stream: DestinationStream = destination(BATCHED_WRITES),
 ): Logger {
   return pino({ level, serializers: { err: serializeError } }, stream);
 }
